@@ -1,0 +1,2 @@
+/** Writes the modules under src/generated/, which are built from the installed dependencies. */
+export {};
