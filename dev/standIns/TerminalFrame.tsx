@@ -1,0 +1,44 @@
+import {
+  type CSSProperties,
+  type ReactElement,
+  useEffect,
+  useImperativeHandle,
+  useMemo,
+  useRef,
+} from 'react';
+
+import type { TerminalViewProps } from '@/services/Services';
+
+/** Defines the object that react-native-webview injects. It precedes the page's Content-Security-Policy. */
+const BRIDGE_SCRIPT =
+  '<script>window.ReactNativeWebView = { postMessage: (message) => parent.postMessage(message, "*") };</script>';
+
+const FRAME_STYLE: CSSProperties = { flex: 1, width: '100%', minHeight: 0, border: 0 };
+
+/** The browser's stand-in for the terminal WebView: the same page in a sandboxed iframe. */
+export function TerminalFrame({ ref, html, onMessage }: TerminalViewProps): ReactElement {
+  const frameRef = useRef<HTMLIFrameElement>(null);
+  const frameHtml = useMemo(() => html.replace('<head>', `<head>${BRIDGE_SCRIPT}`), [html]);
+
+  useImperativeHandle(
+    ref,
+    () => ({
+      // A sandboxed frame has an opaque origin, which only "*" matches.
+      postMessage: (message) => frameRef.current?.contentWindow?.postMessage(message, '*'),
+      requestFocus: () => frameRef.current?.focus(),
+    }),
+    [],
+  );
+
+  useEffect(() => {
+    const forwardMessage = (event: MessageEvent<string>): void => {
+      if (event.source === frameRef.current?.contentWindow) onMessage(event.data);
+    };
+    window.addEventListener('message', forwardMessage);
+    return () => window.removeEventListener('message', forwardMessage);
+  }, [onMessage]);
+
+  return (
+    <iframe ref={frameRef} title="Terminal" sandbox="allow-scripts" srcDoc={frameHtml} style={FRAME_STYLE} />
+  );
+}
