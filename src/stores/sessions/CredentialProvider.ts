@@ -1,0 +1,101 @@
+import { CancelledError, ConnError } from '@/lib/errors';
+import { KeyError } from '@/lib/keys/KeyOperations';
+import { type Credential, type CredentialRequest, formatAddress } from '@/lib/ssh/SshTransport';
+import type { ProfileDraft, SshKey } from '@/lib/storage/records';
+import { formatAccount, readSavedPassword } from '@/lib/storage/savedPasswords';
+
+import type { LoginContext } from './LoginContext';
+
+/** Supplies the credentials of one login, from secure storage or from the user. */
+export class CredentialProvider {
+  /** By profile id. They are saved only once the login has succeeded. */
+  private readonly passwordsToRemember = new Map<string, { hop: ProfileDraft; password: string }>();
+
+  constructor(
+    private readonly context: LoginContext,
+    private readonly signal: AbortSignal,
+  ) {}
+
+  async getCredential(hop: ProfileDraft, request: CredentialRequest): Promise<Credential> {
+    if (hop.keyId !== undefined && !request.isAdditionalFactor) {
+      const key = this.context.keys.getState().keys.find(({ id }) => id === hop.keyId);
+      if (!key) throw createMissingKeyError(hop, 'The key of this connection is missing');
+      return this.unlockKey(hop, key);
+    }
+    const isPasswordAccepted = request.acceptedMethods.some((method) => method !== 'publickey');
+    const password = isPasswordAccepted ? await this.getSavedPassword(hop) : null;
+    return password === null
+      ? this.askUser(hop, request, isPasswordAccepted)
+      : { type: 'password', password };
+  }
+
+  async rememberPasswords(): Promise<void> {
+    const { getProfile, rememberPassword } = this.context.profiles.getState();
+    for (const { hop, password } of this.passwordsToRemember.values()) {
+      const profile = getProfile(hop.id);
+      // The editor tests unsaved edits, whose account can differ from that of the saved profile.
+      if (!profile || formatAccount(profile) !== formatAccount(hop)) continue;
+      if (await rememberPassword(hop.id, password)) continue;
+      this.context.toasts.getState().showToast('Secure storage refused the password', 'error');
+    }
+    this.passwordsToRemember.clear();
+  }
+
+  private async getSavedPassword(hop: ProfileDraft): Promise<string | null> {
+    if (!this.context.profiles.getState().getProfile(hop.id)?.hasSavedPassword) return null;
+    const saved = await readSavedPassword(this.context.services.secretStore, hop.id);
+    if (saved === null) return null;
+    if (saved.account === formatAccount(hop)) return saved.password;
+
+    const { ask } = this.context.prompts.getState();
+    const answer = await ask('savedPassword', hop, { savedAccount: saved.account }, this.signal);
+    if (answer === null) throw new CancelledError();
+    if (answer === 'enterAnother') return null;
+    this.passwordsToRemember.set(hop.id, { hop, password: saved.password });
+    return saved.password;
+  }
+
+  private async askUser(
+    hop: ProfileDraft,
+    { acceptedMethods }: CredentialRequest,
+    isPasswordAccepted: boolean,
+  ): Promise<Credential> {
+    const profile = this.context.profiles.getState().getProfile(hop.id);
+    const canRemember = profile !== undefined && formatAccount(profile) === formatAccount(hop);
+    const keys = acceptedMethods.includes('publickey') ? this.context.keys.getState().keys : [];
+    if (!isPasswordAccepted && keys.length === 0) {
+      const detail = `${formatAddress(hop)} · Server accepts: ${acceptedMethods.join(', ')}`;
+      throw new ConnError('AUTH_FAILED', `Authentication failed for ${hop.username} (publickey)`, detail);
+    }
+
+    const { ask } = this.context.prompts.getState();
+    const answer = await ask('signIn', hop, { isPasswordAccepted, canRemember, keys }, this.signal);
+    if (answer === null) throw new CancelledError();
+    if (answer.type === 'key') return this.unlockKey(hop, answer.key);
+    if (answer.shouldRemember) this.passwordsToRemember.set(hop.id, { hop, password: answer.password });
+    return { type: 'password', password: answer.password };
+  }
+
+  private async unlockKey(hop: ProfileDraft, key: SshKey): Promise<Credential> {
+    const { secretStore, keyOperations } = this.context.services;
+    const secret = await secretStore.getSecret(key.id).catch(() => null);
+    if (secret === null)
+      throw createMissingKeyError(hop, `Secure storage has no private key for ${key.label}`);
+    if (!key.hasPassphrase) return { type: 'privateKey', privateKey: await keyOperations.unlockKey(secret) };
+
+    const { ask } = this.context.prompts.getState();
+    for (let hasFailed = false; ; hasFailed = true) {
+      const passphrase = await ask('passphrase', hop, { key, hasFailed }, this.signal);
+      if (passphrase === null) throw new CancelledError();
+      try {
+        return { type: 'privateKey', privateKey: await keyOperations.unlockKey(secret, passphrase) };
+      } catch (error) {
+        if (!(error instanceof KeyError && error.reason === 'wrongPassphrase')) throw error;
+      }
+    }
+  }
+}
+
+function createMissingKeyError(hop: ProfileDraft, message: string): ConnError {
+  return new ConnError('AUTH_FAILED', message, `${formatAddress(hop)} · Import the key again in Settings`);
+}
