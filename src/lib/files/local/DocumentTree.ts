@@ -1,0 +1,106 @@
+import type { DocumentOperations, NativeDocument } from './DirectoryAccess';
+import { DocumentIndex } from './DocumentIndex';
+import { createCodedError, getErrorCode } from './nativeErrors';
+
+/** The characters that Android's shared storage replaces with an underscore. */
+export const RESERVED_CHARACTERS = `"*:<>?\\|\x7f${String.fromCharCode(...Array.from({ length: 31 }, (_, index) => index + 1))}`;
+
+function assertValidName(name: string): void {
+  if ([...name].some((character) => RESERVED_CHARACTERS.includes(character))) {
+    throw createCodedError('EILSEQ', 'Names in this folder cannot contain " * : < > ? \\ |');
+  }
+}
+
+/** Gives the documents of one provider exact names: a call fails rather than accept another name. */
+export class DocumentTree {
+  private readonly native: DocumentOperations;
+  private readonly index: DocumentIndex;
+
+  constructor(native: DocumentOperations) {
+    this.native = native;
+    this.index = new DocumentIndex(native);
+  }
+
+  listDocuments(directoryUri: string): Promise<NativeDocument[]> {
+    return this.index.listDocuments(directoryUri);
+  }
+
+  /** Follows `segments` down from `rootUri` through cached listings. */
+  async getDirectoryUri(rootUri: string, segments: string[]): Promise<string> {
+    let uri = rootUri;
+    for (const name of segments) {
+      const document = (await this.index.findDocument(uri, name)) ?? (await this.findAfterRefresh(uri, name));
+      if (document?.kind !== 'dir') throw createCodedError('ENOENT', `No folder named ${name}`);
+      uri = document.uri;
+    }
+    return uri;
+  }
+
+  /** A hit is confirmed with the provider, so its metadata is current. A miss comes from the cached listing. */
+  async findDocument(directoryUri: string, name: string): Promise<NativeDocument | undefined> {
+    const cached = await this.index.findDocument(directoryUri, name);
+    if (!cached) return undefined;
+    try {
+      const current = await this.native.statDocument(cached.uri);
+      if (current.name === cached.name) return current;
+    } catch (error) {
+      if (getErrorCode(error) !== 'ENOENT') throw error;
+    }
+    return this.findAfterRefresh(directoryUri, name);
+  }
+
+  async findAfterRefresh(directoryUri: string, name: string): Promise<NativeDocument | undefined> {
+    await this.index.listDocuments(directoryUri);
+    return this.index.findDocument(directoryUri, name);
+  }
+
+  async createDocument(directoryUri: string, name: string, isDirectory: boolean): Promise<NativeDocument> {
+    await this.assertAvailableName(directoryUri, name);
+    const document = await this.native.createDocument(directoryUri, name, isDirectory);
+    if (document.name !== name) {
+      await this.native.deleteDocument(document.uri);
+      throw await this.getRefusalError(directoryUri, name);
+    }
+    this.index.addDocument(directoryUri, document);
+    return document;
+  }
+
+  async renameDocument(
+    directoryUri: string,
+    document: NativeDocument,
+    name: string,
+  ): Promise<NativeDocument> {
+    await this.assertAvailableName(directoryUri, name);
+    const renamed = await this.native.renameDocument(document.uri, name);
+    if (renamed.name !== name) {
+      if (renamed.name !== document.name) await this.native.renameDocument(renamed.uri, document.name);
+      throw await this.getRefusalError(directoryUri, name);
+    }
+    // The URIs below a renamed directory may have changed.
+    if (document.kind === 'dir') this.index.clearListings();
+    this.index.removeDocument(directoryUri, document);
+    this.index.addDocument(directoryUri, renamed);
+    return renamed;
+  }
+
+  /** Fails with ENOTEMPTY for a directory with content, which the provider would delete recursively. */
+  async deleteDocument(directoryUri: string, document: NativeDocument): Promise<void> {
+    if (document.kind === 'dir' && (await this.index.listDocuments(document.uri)).length > 0) {
+      throw createCodedError('ENOTEMPTY', 'The folder is not empty');
+    }
+    await this.native.deleteDocument(document.uri);
+    this.index.removeDocument(directoryUri, document);
+  }
+
+  private async assertAvailableName(directoryUri: string, name: string): Promise<void> {
+    assertValidName(name);
+    if (await this.findDocument(directoryUri, name)) throw createCodedError('EEXIST', 'The name is in use');
+  }
+
+  /** Returns the reason why the provider substituted another name for `name`. */
+  private async getRefusalError(directoryUri: string, name: string): Promise<Error> {
+    return (await this.findAfterRefresh(directoryUri, name))
+      ? createCodedError('EEXIST', 'The name is in use')
+      : createCodedError('EILSEQ', 'The storage provider does not accept this name');
+  }
+}
