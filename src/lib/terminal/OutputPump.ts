@@ -1,4 +1,5 @@
 import { ChunkQueue } from './ChunkQueue';
+import { OutputHistory } from './OutputHistory';
 
 const KIB = 1024;
 /** xterm parses a message without yielding, so its size bounds the delay of a key press. */
@@ -26,7 +27,7 @@ export interface OutputPumpListener {
  */
 export class OutputPump {
   private readonly backlog = new ChunkQueue();
-  private readonly history = new ChunkQueue();
+  private readonly history = new OutputHistory(HISTORY_BYTES);
   private unacknowledgedCount = 0;
   private skippableByteCount = 0;
   private hasGap = false;
@@ -67,8 +68,7 @@ export class OutputPump {
 
   /** Hands the recent output to `restore`, then continues with a page that has just loaded. */
   restartPage(restore: (history: Uint8Array) => void): void {
-    const history = this.history.take(HISTORY_BYTES);
-    this.history.push(history);
+    const history = this.history.read();
     if (history.length > 0) restore(history);
     this.unacknowledgedCount = 0;
     this.pumpBacklog();
@@ -82,8 +82,7 @@ export class OutputPump {
     while (this.backlog.length > 0 && this.unacknowledgedCount < MAX_UNACKNOWLEDGED_MESSAGES) {
       const bytes = this.hasGap ? SKIP_NOTICE : this.backlog.take(MAX_MESSAGE_BYTES);
       this.hasGap = false;
-      this.history.push(bytes);
-      this.history.keepLast(HISTORY_BYTES);
+      this.history.append(bytes);
       this.unacknowledgedCount++;
       this.listener.sendToPage(bytes);
     }

@@ -16,15 +16,20 @@ export type ShellState =
   { type: 'starting' } | { type: 'running' } | { type: 'refused'; error: ConnError } | ShellEnd;
 
 /** The page's messages that concern the screen rather than the shell. */
-export type PageEvent = Exclude<PageMessage, { type: 'resize' | 'input' | 'interrupt' | 'outputProcessed' }>;
+export type PageEvent = Exclude<
+  PageMessage,
+  { type: 'resize' | 'input' | 'interrupt' | 'outputProcessed' | 'copy' }
+>;
 
 export interface TerminalListener {
   onShellState(state: ShellState): void;
   onPageEvent(event: PageEvent): void;
 }
 
-export interface PagePort {
+/** The view that hosts the page. */
+export interface PageHost {
   postMessage(message: string): void;
+  copyToClipboard(text: string): void;
 }
 
 type ShellSource = Pick<SshTransport, 'openShell'>;
@@ -38,7 +43,7 @@ interface ShellAttempt {
 
 /** Connects one terminal page to successive shells. A shell starts once there is a transport and a size. */
 export class TerminalController {
-  private page: PagePort | null = null;
+  private page: PageHost | null = null;
   private options: PageOptions | null = null;
   private size: TerminalSize | null = null;
   private transport: ShellSource | null = null;
@@ -54,7 +59,7 @@ export class TerminalController {
 
   constructor(private readonly listener: TerminalListener) {}
 
-  attachPage(page: PagePort | null): void {
+  attachPage(page: PageHost | null): void {
     this.page = page;
   }
 
@@ -78,6 +83,8 @@ export class TerminalController {
         return this.outputPump.skipBacklog();
       case 'outputProcessed':
         return this.outputPump.acknowledge();
+      case 'copy':
+        return this.page?.copyToClipboard(message.text);
       case 'loaded':
         this.initializePage();
     }

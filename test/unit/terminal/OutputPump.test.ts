@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 
 import { decodeBase64, encodeBase64 } from '@/lib/terminal/messages';
+import { OutputHistory } from '@/lib/terminal/OutputHistory';
 import {
   MAX_MESSAGE_BYTES,
   MAX_SKIPPED_BYTES,
@@ -106,6 +107,12 @@ test('a reloaded page gets the recent output, and then the backlog', () => {
   messages.length = 0;
   pump.restartPage((history) => messages.push(history));
   expect(messages.map((bytes) => Buffer.from(bytes).toString())).toEqual(['abc', 'd']);
+});
+
+test('the history keeps the newest bytes in order', () => {
+  const history = new OutputHistory(5);
+  for (const text of ['abc', 'defg', 'h']) history.append(Buffer.from(text));
+  expect(Buffer.from(history.read()).toString()).toBe('defgh');
 });
 
 test('base64 carries every byte value', () => {

@@ -34,7 +34,7 @@ function createController() {
     onShellState: (state) => states.push(state),
     onPageEvent() {},
   });
-  controller.attachPage({ postMessage: (json) => appMessages.push(JSON.parse(json)) });
+  controller.attachPage({ postMessage: (json) => appMessages.push(JSON.parse(json)), copyToClipboard() {} });
   const sendFromPage = (message: PageMessage) => controller.handlePageMessage(JSON.stringify(message));
   sendFromPage({ type: 'loaded' });
   return {
