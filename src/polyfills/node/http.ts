@@ -1,0 +1,2 @@
+/** ssh2 subclasses the `Agent` of `http` and of `https` at load. The app creates neither. */
+export class Agent {}
