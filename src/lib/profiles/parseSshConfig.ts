@@ -8,7 +8,7 @@ export type { SshConfigEntry };
 export const MAX_CONFIG_BYTES = 1_000_000;
 
 /** The control characters that no text editor writes. */
-const BINARY_CHARACTER = /[\0-\x08\x0e-\x19]/;
+const BINARY_CHARACTER = /[\0-\x08\x0e-\x19\x1b]/;
 
 export interface SshConfig {
   /** One entry per concrete alias, in file order. */
