@@ -1,2 +1,6 @@
 /** Writes the modules under src/generated/, which are built from the installed dependencies. */
-export {};
+import { generateLicences } from './generateLicences';
+import { generateTerminalPage } from './generateTerminalPage';
+
+generateLicences();
+void generateTerminalPage();
