@@ -1,3 +1,5 @@
+import type { TextStyle } from 'react-native';
+
 export const colors = {
   background: '#000000',
   surface: '#1C1C1E',
@@ -5,6 +7,9 @@ export const colors = {
   surfaceSelected: '#3A3A3C',
   separator: '#2E2E31',
   separatorOnSurface: '#3A3A3C',
+  floatingSurface: '#242426',
+  grabber: '#5A5A5E',
+  rowHighlight: '#0B1621',
   tabBar: '#0B0B0C',
   scrim: '#000000A6',
   textPrimary: '#FFFFFF',
@@ -53,9 +58,10 @@ export const typography = {
   footnote: { fontFamily: fonts.regular, fontSize: 13, lineHeight: 18 },
   metadata: { fontFamily: fonts.regular, fontSize: 12, lineHeight: 17 },
   badge: { fontFamily: fonts.semibold, fontSize: 11, lineHeight: 15 },
-  mono: { fontFamily: fonts.mono, fontSize: 14, lineHeight: 20 },
-  monoSmall: { fontFamily: fonts.mono, fontSize: 12, lineHeight: 17 },
-} as const;
+  // Ligatures are off: they would redraw `->` or `==` in paths and keys.
+  mono: { fontFamily: fonts.mono, fontSize: 14, lineHeight: 20, fontVariant: ['no-contextual'] },
+  monoSmall: { fontFamily: fonts.mono, fontSize: 12, lineHeight: 17, fontVariant: ['no-contextual'] },
+} satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof typography;
 
@@ -71,3 +77,12 @@ export const sizes = {
   /** The width of forms, lists and sheets on a wide screen. */
   contentMaxWidth: 640,
 } as const;
+
+export const MAX_FONT_SCALE = 2;
+
+/** The limit for text in bars and tiles of a fixed height. */
+export const MAX_CHROME_FONT_SCALE = 1.3;
+
+export const PRESSED_OPACITY = 0.6;
+
+export const DISABLED_OPACITY = 0.4;

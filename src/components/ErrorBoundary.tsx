@@ -1,0 +1,39 @@
+import { Component, type ReactNode } from 'react';
+
+import { getErrorMessage } from '@/lib/errors';
+
+import { Button } from './ui/Button';
+import { DetailBox } from './ui/DetailBox';
+import { EmptyState } from './ui/EmptyState';
+import { Screen } from './ui/Screen';
+
+interface ErrorBoundaryState {
+  errorMessage: string | null;
+}
+
+/** Replaces children that fail to render with a recovery screen, from which they can be mounted again. */
+export class ErrorBoundary extends Component<{ children: ReactNode }, ErrorBoundaryState> {
+  override state: ErrorBoundaryState = { errorMessage: null };
+
+  static getDerivedStateFromError(error: unknown): ErrorBoundaryState {
+    return { errorMessage: getErrorMessage(error) };
+  }
+
+  override render(): ReactNode {
+    const { errorMessage } = this.state;
+    if (errorMessage === null) return this.props.children;
+    return (
+      <Screen>
+        <EmptyState
+          icon="warning"
+          iconColor="warning"
+          title="This screen stopped working"
+          message="Your connections are still open and your transfers are still running."
+        >
+          <DetailBox subject="Error details" text={errorMessage} />
+          <Button label="Back to Twinport" onPress={() => this.setState({ errorMessage: null })} />
+        </EmptyState>
+      </Screen>
+    );
+  }
+}

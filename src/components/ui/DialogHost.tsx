@@ -1,0 +1,27 @@
+import { NotificationFeedbackType, notificationAsync } from 'expo-haptics';
+import { type ReactElement, useEffect } from 'react';
+
+import { useAppStore } from '@/hooks/useApp';
+import { escapeControlCharacters } from '@/lib/text/escapeControlCharacters';
+
+import { DialogView } from './DialogView';
+
+/** Shows the dialog store's queue, one dialog at a time. */
+export function DialogHost(): ReactElement | null {
+  const dialog = useAppStore('dialogs', (state) => state.queue[0]);
+
+  useEffect(() => {
+    if (dialog?.choices.some(({ isDestructive }) => isDestructive))
+      void notificationAsync(NotificationFeedbackType.Warning);
+  }, [dialog]);
+
+  if (!dialog) return null;
+  return (
+    <DialogView
+      key={dialog.id}
+      {...dialog}
+      title={escapeControlCharacters(dialog.title)}
+      message={dialog.message && escapeControlCharacters(dialog.message, true)}
+    />
+  );
+}

@@ -1,0 +1,66 @@
+import { type BottomTabNavigationOptions, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Icon } from '@/components/ui/Icon';
+import type { IconName } from '@/constants/icons';
+import { colors, fonts } from '@/constants/theme';
+import { useUnfinishedTransferCount } from '@/hooks/useUnfinishedTransferCount';
+import { ConnectionsScreen } from '@/screens/connections/ConnectionsScreen';
+import { SettingsScreen } from '@/screens/settings/SettingsScreen';
+import { TransfersScreen } from '@/screens/transfers/TransfersScreen';
+
+import type { TabParams } from './routes';
+
+const Tab = createBottomTabNavigator<TabParams>();
+const MAX_BADGE_COUNT = 99;
+
+function createTabOptions(label: string, icon: IconName, focusedIcon: IconName): BottomTabNavigationOptions {
+  return {
+    tabBarAccessibilityLabel: label,
+    tabBarIcon: ({ focused }) => (
+      <Icon name={focused ? focusedIcon : icon} size={25} color={focused ? 'accent' : 'textTertiary'} />
+    ),
+  };
+}
+
+export function TabNavigator(): ReactElement {
+  const transferCount = useUnfinishedTransferCount();
+  const transfersLabel = transferCount === 0 ? 'Transfers' : `Transfers, ${transferCount} unfinished`;
+  const badge = transferCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : transferCount || undefined;
+
+  return (
+    <Tab.Navigator
+      screenOptions={{
+        headerShown: false,
+        tabBarActiveTintColor: colors.accent,
+        tabBarInactiveTintColor: colors.textTertiary,
+        tabBarStyle: styles.bar,
+        tabBarLabelStyle: styles.label,
+        tabBarBadgeStyle: styles.badge,
+      }}
+    >
+      <Tab.Screen
+        name="Connections"
+        component={ConnectionsScreen}
+        options={createTabOptions('Connections', 'server', 'serverFilled')}
+      />
+      <Tab.Screen
+        name="Transfers"
+        component={TransfersScreen}
+        options={{ ...createTabOptions(transfersLabel, 'transfers', 'transfers'), tabBarBadge: badge }}
+      />
+      <Tab.Screen
+        name="Settings"
+        component={SettingsScreen}
+        options={createTabOptions('Settings', 'settings', 'settingsFilled')}
+      />
+    </Tab.Navigator>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { backgroundColor: colors.tabBar, borderTopColor: colors.separator },
+  label: { fontFamily: fonts.medium },
+  badge: { backgroundColor: colors.accent, color: colors.onAccent, fontFamily: fonts.semibold, fontSize: 11 },
+});
