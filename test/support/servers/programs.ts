@@ -20,3 +20,11 @@ export async function runProgram(programPath: string, args: string[]): Promise<s
   const { stdout } = await promisify(execFile)(programPath, args);
   return stdout;
 }
+
+/** Throws an error that names `packageName` if the dynamic linker cannot preload `libraryName`. */
+export async function requirePreloadLibrary(libraryName: string, packageName: string): Promise<void> {
+  const env = { ...process.env, LD_PRELOAD: libraryName };
+  const { stderr } = await promisify(execFile)('sh', ['-c', ':'], { env });
+  if (stderr)
+    throw new Error(`Library "${libraryName}" was not found. Install the package "${packageName}".`);
+}

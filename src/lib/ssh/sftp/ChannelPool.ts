@@ -1,0 +1,121 @@
+import pLimit from 'p-limit';
+
+import { ConnError } from '../../errors';
+import { createConnError } from '../connectionErrors';
+import { isChannelRefusal } from '../openSessionChannel';
+import type { SshConnection } from '../SshConnection';
+import { openSftpChannel, type SftpChannel } from './SftpChannel';
+
+/** With the main channel and a shell, this fills OpenSSH's default MaxSessions of 10. */
+export const MAX_STRIPE_COUNT = 8;
+const STRIPE_IDLE_TIMEOUT_MS = 15_000;
+/** A server frees the session of a closed channel only after its process has exited. */
+const REFUSAL_RETRY_DELAY_MS = 300;
+
+/**
+ * Shares the server's session limit. The main SFTP channel serves browsing and every open file.
+ * Stripe channels only add flow-control window to large transfers, so they can be closed at any time.
+ */
+export class ChannelPool {
+  readonly connection: SshConnection;
+  private readonly runSerially = pLimit(1);
+  private mainChannel: SftpChannel | null = null;
+  private mainChannelOpening: Promise<SftpChannel> | null = null;
+  /** A permanent reason why SFTP cannot start. ssh2 leaks a channel on each such attempt. */
+  private startError: ConnError | null = null;
+  /** A slot holds null if the server refused its channel or the channel was given up. */
+  private stripeSlots: Promise<SftpChannel | null>[] = [];
+  private nextStripeIndex = 0;
+  private openFileCount = 0;
+  private idleTimer: ReturnType<typeof setTimeout> | undefined;
+
+  constructor(connection: SshConnection) {
+    this.connection = connection;
+    connection.addCloseListener(() => clearTimeout(this.idleTimer));
+  }
+
+  /** Runs `operation` on the main channel, which is opened if necessary. */
+  async useMainChannel<T>(operation: (channel: SftpChannel) => Promise<T>): Promise<T> {
+    const channel = this.mainChannel?.isAvailable ? this.mainChannel : await this.openMainChannel();
+    channel.retain();
+    try {
+      return await operation(channel);
+    } finally {
+      channel.release();
+    }
+  }
+
+  /** Counts an open file, during whose life the main channel is not given up. Returns its release function. */
+  registerOpenFile(): () => void {
+    this.openFileCount += 1;
+    clearTimeout(this.idleTimer);
+    return () => {
+      this.openFileCount -= 1;
+      if (this.openFileCount > 0 || this.stripeSlots.length === 0 || !this.connection.isOpen) return;
+      this.idleTimer = setTimeout(() => this.closeStripeChannels(), STRIPE_IDLE_TIMEOUT_MS);
+    };
+  }
+
+  /** Returns `count` different stripe channels in round-robin order. Each is null if it is unavailable. */
+  getStripeChannels(count: number): Promise<SftpChannel | null>[] {
+    return Array.from({ length: Math.min(count, MAX_STRIPE_COUNT) }, () => {
+      const index = this.nextStripeIndex;
+      this.nextStripeIndex = (index + 1) % MAX_STRIPE_COUNT;
+      return (this.stripeSlots[index] ??= openSftpChannel(this.connection).catch(() => null));
+    });
+  }
+
+  /** Runs `open`. While the server refuses the channel, gives up an SFTP channel and runs it again. */
+  openWithPriority<T>(open: () => Promise<T>): Promise<T> {
+    return this.runSerially(async () => {
+      let hasWaited = false;
+      for (;;) {
+        try {
+          return await open();
+        } catch (error) {
+          if (!isChannelRefusal(error)) throw error;
+          if ((await this.closeOneStripeChannel()) || (await this.closeUnusedMainChannel())) continue;
+          if (hasWaited) throw error;
+          hasWaited = true;
+          await new Promise((resolve) => setTimeout(resolve, REFUSAL_RETRY_DELAY_MS));
+        }
+      }
+    });
+  }
+
+  private openMainChannel(): Promise<SftpChannel> {
+    this.mainChannelOpening ??= this.openWithPriority(async () => {
+      if (this.startError && this.connection.isOpen) throw this.startError;
+      this.mainChannel = await openSftpChannel(this.connection);
+      return this.mainChannel;
+    })
+      .catch((error: unknown) => {
+        if (error instanceof ConnError && error.code === 'PROTOCOL') this.startError = error;
+        if (!isChannelRefusal(error)) throw error;
+        const message = 'The server allows no more sessions — close the terminal to use files';
+        throw createConnError('PROTOCOL', message, this.connection.profile, error.message);
+      })
+      .finally(() => (this.mainChannelOpening = null));
+    return this.mainChannelOpening;
+  }
+
+  private async closeOneStripeChannel(): Promise<boolean> {
+    // Filling the empty slots keeps a transfer from taking the session that is about to be freed.
+    while (this.stripeSlots.length < MAX_STRIPE_COUNT) this.stripeSlots.push(Promise.resolve(null));
+    const channel = (await Promise.all(this.stripeSlots)).find((candidate) => candidate?.isAvailable);
+    await channel?.closeWhenIdle();
+    return channel !== undefined;
+  }
+
+  private async closeUnusedMainChannel(): Promise<boolean> {
+    if (!this.mainChannel?.isAvailable || this.openFileCount > 0) return false;
+    await this.mainChannel.closeWhenIdle();
+    return true;
+  }
+
+  private closeStripeChannels(): void {
+    for (const slot of this.stripeSlots) void slot.then((channel) => channel?.closeWhenIdle());
+    this.stripeSlots = [];
+    this.nextStripeIndex = 0;
+  }
+}

@@ -1,0 +1,122 @@
+import { utils } from 'ssh2';
+
+import { CancelledError } from '../../errors';
+import { getParentPath } from '../../files/paths';
+import type { WriteOptions, WriteStream } from '../../files/FileSystem';
+import type { ChannelPool } from './ChannelPool';
+import { explainCreateFailure, explainWriteFailure, refuseExistingPath } from './explainFailure';
+import type { InFlightBudget, Reservation } from './InFlightBudget';
+import type { SftpChannel } from './SftpChannel';
+import { toFileError } from './sftpErrors';
+import { openHandle, StripedFile } from './StripedFile';
+
+const { WRITE, CREAT, TRUNC, EXCL } = utils.sftp.OPEN_MODE;
+
+export async function openWriteStream(
+  pool: ChannelPool,
+  channel: SftpChannel,
+  budget: InFlightBudget,
+  path: string,
+  { offset = 0, isExclusive = false, mode = 0o666, expectedSize = 0, onProgress }: WriteOptions,
+): Promise<WriteStream> {
+  // Some servers other than OpenSSH ignore the EXCL flag.
+  if (isExclusive && !pool.connection.isOpenSsh) await refuseExistingPath(channel, path);
+  const opening =
+    offset > 0
+      ? openHandle(channel, path, WRITE)
+      : openHandle(channel, path, WRITE | CREAT | TRUNC | (isExclusive ? EXCL : 0), mode);
+  const handle = await opening.catch(async (error: unknown) => {
+    throw isExclusive
+      ? await explainCreateFailure(error, channel, path)
+      : await explainWriteFailure(error, channel, getParentPath(path));
+  });
+  const file = new StripedFile(pool, handle);
+  file.addStripes(expectedSize - offset, path, WRITE);
+  return new SftpWriteStream(file, budget, path, offset, onProgress);
+}
+
+/** Keeps as many writes in flight as the budget allows, and tracks the contiguous acknowledged prefix. */
+class SftpWriteStream implements WriteStream {
+  private readonly file: StripedFile;
+  private readonly budget: InFlightBudget;
+  private readonly path: string;
+  private readonly onProgress: WriteOptions['onProgress'];
+  private readonly pendingWrites = new Set<Promise<void>>();
+  /** The end offset, by start offset, of each acknowledged write that lies beyond `confirmedOffset`. */
+  private readonly acknowledgedRanges = new Map<number, number>();
+  private writeOffset: number;
+  private confirmedOffset: number;
+  private failure: unknown = null;
+
+  constructor(
+    file: StripedFile,
+    budget: InFlightBudget,
+    path: string,
+    offset: number,
+    onProgress: WriteOptions['onProgress'],
+  ) {
+    this.file = file;
+    this.budget = budget;
+    this.path = path;
+    this.onProgress = onProgress;
+    this.writeOffset = offset;
+    this.confirmedOffset = offset;
+  }
+
+  async write(chunk: Uint8Array): Promise<void> {
+    for (let index = 0; index < chunk.length && !this.failure;) {
+      const requestSize = this.budget.getRequestSize(this.file.mainHandle.channel.maxRequestSize);
+      const size = Math.min(requestSize, chunk.length - index);
+      const reservation = await this.budget.reserve(size);
+      if (this.failure) this.budget.release(reservation, false);
+      else this.startWrite(Buffer.from(chunk.buffer, chunk.byteOffset + index, size), reservation);
+      index += size;
+    }
+    await this.throwIfFailed();
+  }
+
+  async close(): Promise<void> {
+    await Promise.all(this.pendingWrites);
+    await this.file.close().catch((error: unknown) => (this.failure ??= error));
+    await this.throwIfFailed();
+  }
+
+  async abort(): Promise<void> {
+    this.failure ??= new CancelledError();
+    await this.close().catch(() => {});
+  }
+
+  private startWrite(content: Buffer, reservation: Reservation): void {
+    const offset = this.writeOffset;
+    this.writeOffset += content.length;
+    const pendingWrite = this.file
+      .transfer(content.length, (sftp, handleId, callback) =>
+        sftp.write(handleId, content, 0, content.length, offset, callback),
+      )
+      .then(() => this.confirmRange(offset, offset + reservation.byteCount))
+      .catch((error: unknown) => (this.failure ??= error))
+      .then(() => {
+        this.budget.release(reservation, !this.failure);
+        this.pendingWrites.delete(pendingWrite);
+      });
+    this.pendingWrites.add(pendingWrite);
+  }
+
+  private confirmRange(startOffset: number, endOffset: number): void {
+    this.acknowledgedRanges.set(startOffset, endOffset);
+    if (startOffset !== this.confirmedOffset) return;
+    for (let end: number | undefined = endOffset; end; end = this.acknowledgedRanges.get(end)) {
+      this.acknowledgedRanges.delete(this.confirmedOffset);
+      this.confirmedOffset = end;
+    }
+    this.onProgress?.(this.confirmedOffset);
+  }
+
+  private async throwIfFailed(): Promise<void> {
+    if (!this.failure) return;
+    const { channel } = this.file.mainHandle;
+    const error = await explainWriteFailure(this.failure, channel, getParentPath(this.path));
+    this.failure = toFileError(error, 'write', this.path, channel.connection.profile);
+    throw this.failure;
+  }
+}

@@ -1,0 +1,10 @@
+export interface Timeouts {
+  /** For each stretch of a login between two callbacks, and for starting SFTP or a shell. */
+  connectMs: number;
+  /** The silence after which a probe is sent, if a reply is outstanding. */
+  silenceMs: number;
+  /** The silence after a probe that counts as a lost connection. */
+  probeMs: number;
+}
+
+export const DEFAULT_TIMEOUTS: Timeouts = { connectMs: 20_000, silenceMs: 5_000, probeMs: 15_000 };
