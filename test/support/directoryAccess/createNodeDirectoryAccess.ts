@@ -33,13 +33,13 @@ export function createNodeDirectoryAccess(documentsPath: string): NodeDirectoryA
   const grants = new Map<string, { directoryPath: string; kind: GrantKind; isRevoked: boolean }>();
   let nextPick: DirectoryGrant | null = null;
 
-  /** Android throws a SecurityException under a revoked grant, and the iOS sandbox answers EPERM. */
+  /** Under a revoked grant, Android's SecurityException becomes EACCES, and the iOS sandbox answers EPERM. */
   function checkAccess(location: NativeLocation): void {
     const isDocument = isDocumentUri(location);
     const entryPath = isDocument ? toDocumentPath(location) : location;
     for (const { directoryPath, isRevoked } of grants.values()) {
       if (isRevoked && isWithinPath(entryPath, directoryPath)) {
-        throw createCodedError(isDocument ? ACCESS_LOST_CODE : 'EPERM', 'Operation not permitted');
+        throw createCodedError(isDocument ? 'EACCES' : 'EPERM', 'Operation not permitted');
       }
     }
   }

@@ -10,7 +10,7 @@ import {
 import { createCodedError } from '../../../src/lib/files/local/nativeErrors';
 import { toDocumentPath } from './createDocumentOperations';
 
-const { O_CREAT, O_EXCL, O_NONBLOCK, O_RDONLY, O_TRUNC, O_WRONLY } = constants;
+const { O_CREAT, O_EXCL, O_RDONLY, O_TRUNC, O_WRONLY } = constants;
 
 const PATH_FLAGS: Record<OpenMode, number> = {
   read: O_RDONLY,
@@ -68,7 +68,7 @@ export function createStreamOperations(
       checkAccess(location);
       const isDocument = isDocumentUri(location);
       if (isDocument && offset > 0 && !conditions.canSeek) throw createCodedError('ESPIPE', 'Illegal seek');
-      const flags = (isDocument ? DOCUMENT_FLAGS : PATH_FLAGS)[mode] | O_NONBLOCK;
+      const flags = (isDocument ? DOCUMENT_FLAGS : PATH_FLAGS)[mode];
       const file = await fs.open(isDocument ? toDocumentPath(location) : location, flags);
       openFiles.set(nextHandle, { file, location, position: offset, isBusy: false });
       return nextHandle++;

@@ -37,7 +37,8 @@ export interface PathOperations {
   listDirectory(path: string): Promise<NativeEntry[]>;
   /** Does not follow a symlink. */
   statEntry(path: string): Promise<NativeEntry>;
-  resolvePath(path: string): Promise<string>;
+  /** The result is an object, because Expo on Android corrupts emoji in a bare string result. */
+  resolvePath(path: string): Promise<{ path: string }>;
   createDirectory(path: string): Promise<void>;
   /** Replaces the destination atomically if `canReplace`, and otherwise fails with EEXIST. */
   renameEntry(sourcePath: string, destinationPath: string, canReplace: boolean): Promise<void>;

@@ -1,9 +1,11 @@
 import type { DocumentOperations, NativeDocument } from './DirectoryAccess';
 import { DocumentIndex } from './DocumentIndex';
-import { createCodedError, getErrorCode } from './nativeErrors';
+import { createCodedError } from './nativeErrors';
+
+const CONTROL_CHARACTERS = String.fromCharCode(...Array.from({ length: 31 }, (_, index) => index + 1), 0x7f);
 
 /** The characters that Android's shared storage replaces with an underscore. */
-export const RESERVED_CHARACTERS = `"*:<>?\\|\x7f${String.fromCharCode(...Array.from({ length: 31 }, (_, index) => index + 1))}`;
+export const RESERVED_CHARACTERS = `"*:<>?\\|${CONTROL_CHARACTERS}`;
 
 function assertValidName(name: string): void {
   if ([...name].some((character) => RESERVED_CHARACTERS.includes(character))) {
@@ -40,16 +42,12 @@ export class DocumentTree {
   async findDocument(directoryUri: string, name: string): Promise<NativeDocument | undefined> {
     const cached = await this.index.findDocument(directoryUri, name);
     if (!cached) return undefined;
-    try {
-      const current = await this.native.statDocument(cached.uri);
-      if (current.name === cached.name) return current;
-    } catch (error) {
-      if (getErrorCode(error) !== 'ENOENT') throw error;
-    }
-    return this.findAfterRefresh(directoryUri, name);
+    // Providers report a missing document with various exceptions, so a new listing decides.
+    const current = await this.native.statDocument(cached.uri).catch(() => undefined);
+    return current?.name === cached.name ? current : this.findAfterRefresh(directoryUri, name);
   }
 
-  async findAfterRefresh(directoryUri: string, name: string): Promise<NativeDocument | undefined> {
+  private async findAfterRefresh(directoryUri: string, name: string): Promise<NativeDocument | undefined> {
     await this.index.listDocuments(directoryUri);
     return this.index.findDocument(directoryUri, name);
   }
@@ -71,9 +69,9 @@ export class DocumentTree {
     name: string,
   ): Promise<NativeDocument> {
     await this.assertAvailableName(directoryUri, name);
-    const renamed = await this.native.renameDocument(document.uri, name);
+    const renamed = await this.requestRename(directoryUri, document, name);
     if (renamed.name !== name) {
-      if (renamed.name !== document.name) await this.native.renameDocument(renamed.uri, document.name);
+      if (renamed.name !== document.name) await this.requestRename(directoryUri, renamed, document.name);
       throw await this.getRefusalError(directoryUri, name);
     }
     // The URIs below a renamed directory may have changed.
@@ -90,6 +88,22 @@ export class DocumentTree {
     }
     await this.native.deleteDocument(document.uri);
     this.index.removeDocument(directoryUri, document);
+  }
+
+  /** A provider can report a failure after it has renamed the document, so a new listing decides. */
+  private async requestRename(
+    directoryUri: string,
+    document: NativeDocument,
+    name: string,
+  ): Promise<NativeDocument> {
+    try {
+      return await this.native.renameDocument(document.uri, name);
+    } catch (error) {
+      const documents = await this.index.listDocuments(directoryUri);
+      const renamed = documents.find((candidate) => candidate.name === name);
+      if (!renamed || documents.some((candidate) => candidate.name === document.name)) throw error;
+      return renamed;
+    }
   }
 
   private async assertAvailableName(directoryUri: string, name: string): Promise<void> {

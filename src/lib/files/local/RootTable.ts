@@ -1,11 +1,10 @@
-import { getErrorMessage } from '../../errors';
 import { FileError, type FileOperation } from '../FileError';
 import { DOCUMENTS_ROOT_ID } from '../LocalFileSystem';
 import { isEntryName, splitPath } from '../paths';
 import { createDocumentVolume } from './createDocumentVolume';
 import { createPathVolume } from './createPathVolume';
 import { ACCESS_LOST_CODE, isDocumentUri, type DirectoryAccess, type NativeRoot } from './DirectoryAccess';
-import { createCodedError, getErrorReason } from './nativeErrors';
+import { createCodedError, getErrorDetail, getErrorReason } from './nativeErrors';
 import type { Volume } from './Volume';
 
 /** Routes `/ROOT_ID/…` paths to volumes, and converts native errors to FileErrors. */
@@ -25,7 +24,7 @@ export class RootTable {
       return grant.uri;
     } catch (error) {
       this.mounts.delete(rootId);
-      throw new FileError('accessLost', 'list', `/${rootId}`, getErrorMessage(error));
+      throw new FileError('accessLost', 'list', `/${rootId}`, getErrorDetail(error));
     }
   }
 
@@ -52,7 +51,7 @@ export class RootTable {
       const isExpectedMiss = operation === 'inspect' && segments.length > 0;
       const isAmbiguous = reason === 'permission' || (reason === 'notFound' && !isExpectedMiss);
       const isAccessLost = isAmbiguous && (await this.isRootUnreachable(rootId));
-      throw new FileError(isAccessLost ? 'accessLost' : reason, operation, path, getErrorMessage(error));
+      throw new FileError(isAccessLost ? 'accessLost' : reason, operation, path, getErrorDetail(error));
     }
   }
 

@@ -1,3 +1,4 @@
+import { getErrorMessage } from '../../errors';
 import type { FileErrorReason } from '../FileError';
 import { ACCESS_LOST_CODE } from './DirectoryAccess';
 
@@ -30,4 +31,11 @@ export function getErrorCode(error: unknown): string {
 
 export function getErrorReason(error: unknown): FileErrorReason {
   return REASONS_BY_CODE[getErrorCode(error)] ?? 'failure';
+}
+
+/** Returns the root cause, without the call chain and the Swift source position that Expo adds. */
+export function getErrorDetail(error: unknown): string {
+  return getErrorMessage(error)
+    .replace(/^[^]*→ Caused by: /, '')
+    .replace(/ \(at \S+\.swift:\d+\)$/, '');
 }
