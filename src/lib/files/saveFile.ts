@@ -1,0 +1,24 @@
+import { createMemoryContent } from './content';
+import { findEntry } from './entryLookup';
+import type { FileSystem } from './FileSystem';
+import { hashText } from './hashText';
+import { getPartialName } from './partialNames';
+import { writeFileSafely } from './writeFileSafely';
+
+/** Creates or overwrites `path` with `bytes`, with the guarantees of `writeFileSafely`. */
+export async function saveFile(fileSystem: FileSystem, path: string, bytes: Uint8Array): Promise<void> {
+  let partialPath: string | undefined;
+  try {
+    await writeFileSafely(fileSystem, {
+      path,
+      existing: await findEntry(fileSystem, path),
+      content: createMemoryContent(bytes),
+      // The name repeats, so the next save of `path` removes what a lost connection left behind.
+      partialName: getPartialName('save', hashText(path)),
+      onPartial: (partial) => (partialPath = partial.path),
+    });
+  } catch (error) {
+    if (partialPath) await fileSystem.remove(partialPath, 'file').catch(() => undefined);
+    throw error;
+  }
+}

@@ -1,0 +1,101 @@
+import { runPool } from '../concurrency/runPool';
+import { throwIfAborted } from '../errors';
+import { followLink, isEntryError } from './entryLookup';
+import type { FileError } from './FileError';
+import type { FileEntry, FileSystem } from './FileSystem';
+import { getParentPath, isEntryName, isWithinPath, joinPath } from './paths';
+
+/** Each listing holds a handle on the server. */
+const MAX_CONCURRENT_LISTINGS = 64;
+
+export interface TreeNode {
+  /** The name in the parent directory. */
+  name: string;
+  /** For a symlink that was followed, its target. */
+  entry: FileEntry;
+  parent: TreeNode | null;
+  /** Set if the directory could not be listed, or the symlink could not be resolved. */
+  error?: FileError;
+}
+
+export interface WalkOptions {
+  signal?: AbortSignal;
+  /**
+   * Replaces symlinks with their targets. So that no walk can loop, a link to a directory stays a link
+   * if its target contains it, or if it was reached through another link below a root.
+   */
+  isFollowingLinks?: boolean;
+  /** Receives the number of entries found below the roots so far. */
+  onProgress?: (itemCount: number) => void;
+}
+
+interface Visit {
+  node: TreeNode;
+  isBelowLink: boolean;
+}
+
+async function resolveLink(fileSystem: FileSystem, { node, isBelowLink }: Visit): Promise<FileEntry> {
+  const link = node.entry;
+  if (link.targetKind !== 'dir' || node.parent === null) return followLink(fileSystem, link);
+  if (isBelowLink) return link;
+  const [target, parentPath] = await Promise.all([
+    followLink(fileSystem, link),
+    fileSystem.resolvePath(getParentPath(link.path)),
+  ]);
+  return isWithinPath(parentPath, target.path) ? link : target;
+}
+
+/** Returns `roots` and everything below them, each directory before its children. */
+export async function walkTree(
+  fileSystem: FileSystem,
+  roots: readonly FileEntry[],
+  { signal, isFollowingLinks = false, onProgress }: WalkOptions = {},
+): Promise<TreeNode[]> {
+  const nodes: TreeNode[] = [];
+  const visits: Visit[] = [];
+
+  function addNode(entry: FileEntry, parent: TreeNode | null, isBelowLink: boolean): void {
+    const node = { name: entry.name, entry, parent };
+    nodes.push(node);
+    if (entry.kind === 'dir' || (isFollowingLinks && entry.kind === 'symlink')) {
+      visits.push({ node, isBelowLink });
+    }
+  }
+
+  async function visitNode(visit: Visit): Promise<void> {
+    const { node } = visit;
+    const isLink = node.entry.kind === 'symlink';
+    if (isLink) node.entry = await resolveLink(fileSystem, visit);
+    if (node.entry.kind !== 'dir') return;
+    const isBelowLink = visit.isBelowLink || (isLink && node.parent !== null);
+    for (const entry of await fileSystem.listDir(node.entry.path, { signal })) {
+      // The walk feeds writes and deletes, so it does not rely on the listing's own filter.
+      if (!isEntryName(entry.name)) continue;
+      addNode({ ...entry, path: joinPath(node.entry.path, entry.name) }, node, isBelowLink);
+    }
+    onProgress?.(nodes.length - roots.length);
+  }
+
+  for (const root of roots) addNode(root, null, false);
+  await runPool(visits, { capacity: MAX_CONCURRENT_LISTINGS, signal }, (visit) =>
+    visitNode(visit).catch((error: unknown) => {
+      if (!isEntryError(error)) throw error;
+      visit.node.error = error;
+    }),
+  );
+  throwIfAborted(signal);
+  return nodes;
+}
+
+/**
+ * Counts the entries below `path` that `removeTree` would delete: 0 for a file or a symlink.
+ * The content of a directory that cannot be listed is not counted.
+ */
+export async function countTreeItems(
+  fileSystem: FileSystem,
+  path: string,
+  options: Omit<WalkOptions, 'isFollowingLinks'> = {},
+): Promise<number> {
+  const nodes = await walkTree(fileSystem, [await fileSystem.stat(path)], options);
+  return nodes.length - 1;
+}

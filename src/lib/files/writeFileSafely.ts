@@ -1,0 +1,156 @@
+import { throwIfAborted } from '../errors';
+import { commitPartialFile, trySetModifiedAt } from './commitPartialFile';
+import { writeContent, type Content } from './content';
+import { findEntry, followLink, isEntryError, removeIfPresent } from './entryLookup';
+import { FileError, isFileError } from './FileError';
+import type { FileEntry, FileSystem } from './FileSystem';
+import { overwriteInPlace } from './overwriteInPlace';
+import { getBaseName, getParentPath, joinPath } from './paths';
+
+const OWNER_ONLY_MODE = 0o600;
+
+export interface PartialFile {
+  path: string;
+  /** Every byte before this offset is confirmed by the destination. */
+  offset: number;
+}
+
+export interface SafeWriteRequest {
+  path: string;
+  /** The entry to overwrite. If it is null, the write fails with `exists` when `path` is taken. */
+  existing: FileEntry | null;
+  content: Content;
+  /** From `getPartialName`. A file of this name is taken for a leftover of the same writer. */
+  partialName: string;
+  /** An earlier partial file of the same content, to continue. */
+  partial?: PartialFile;
+  modifiedAt?: number;
+  signal?: AbortSignal;
+  /** Called before a partial file is created, and as it grows. After a failure the caller removes it. */
+  onPartial: (partial: PartialFile) => void;
+  /** Runs when the partial file is complete. Rejects to prevent the commit. */
+  verify?: (partial: PartialFile) => Promise<void>;
+}
+
+/** The partial file may get another group than `target`, so its group has no more rights than others. */
+function getPartialMode(target: FileEntry | null): number | undefined {
+  if (target?.mode === undefined) return undefined;
+  const otherBits = target.mode & (target.mode >> 3) & 0o007;
+  return OWNER_ONLY_MODE | (target.mode & 0o100) | (otherBits << 3) | otherBits;
+}
+
+/** Returns the regular file that a write to `existing` changes. */
+async function resolveTarget(fileSystem: FileSystem, existing: FileEntry): Promise<FileEntry> {
+  const target = await followLink(fileSystem, existing);
+  if (target.kind === 'file') return target;
+  const detail = target.kind === 'symlink' ? 'It is a broken link' : 'It is not a regular file';
+  throw new FileError('unsupported', 'replace', existing.path, detail);
+}
+
+/** Writes the partial file from `offset`. Returns the error, instead of throwing it, if it cannot be opened. */
+async function writePartial(
+  fileSystem: FileSystem,
+  { content, signal, onPartial }: SafeWriteRequest,
+  { path, offset }: PartialFile,
+  mode?: number,
+): Promise<PartialFile | FileError> {
+  let isOpened = false;
+  onPartial({ path, offset });
+  try {
+    const byteCount = await writeContent(fileSystem, path, content, {
+      offset,
+      mode,
+      signal,
+      isExclusive: offset === 0,
+      onOpen: () => (isOpened = true),
+      onProgress: (confirmedOffset) => onPartial({ path, offset: confirmedOffset }),
+    });
+    onPartial({ path, offset: byteCount });
+    return { path, offset: byteCount };
+  } catch (error) {
+    const isSourceError = error instanceof FileError && error.operation === 'read';
+    if (isOpened || !isEntryError(error) || (isSourceError && error.reason !== 'unsupported')) throw error;
+    return error;
+  }
+}
+
+async function createPartial(
+  fileSystem: FileSystem,
+  request: SafeWriteRequest,
+  directoryPath: string,
+  mode: number | undefined,
+): Promise<PartialFile | FileError> {
+  const partial = { path: joinPath(directoryPath, request.partialName), offset: 0 };
+  const result = await writePartial(fileSystem, request, partial, mode);
+  if (!isFileError(result, 'exists')) return result;
+  await removeIfPresent(fileSystem, partial.path);
+  return writePartial(fileSystem, request, partial, mode);
+}
+
+/** Returns null, having removed `partial`, if it cannot be continued. */
+async function continuePartial(
+  fileSystem: FileSystem,
+  request: SafeWriteRequest,
+  partial: PartialFile,
+): Promise<PartialFile | null> {
+  const entry = await findEntry(fileSystem, partial.path);
+  if (!entry) return null;
+  if (entry.kind === 'file' && partial.offset > 0 && entry.size >= partial.offset) {
+    const result = await writePartial(fileSystem, request, partial);
+    if (!(result instanceof FileError)) return result;
+  }
+  await removeIfPresent(fileSystem, partial.path);
+  return null;
+}
+
+/** Writes the whole content to a partial file. Returns null if `target` exists and no directory takes one. */
+async function stageContent(
+  fileSystem: FileSystem,
+  request: SafeWriteRequest,
+  target: FileEntry | null,
+): Promise<PartialFile | null> {
+  const directoryPath = getParentPath(target?.path ?? request.path);
+  const continuedPartial = request.partial && (await continuePartial(fileSystem, request, request.partial));
+  if (continuedPartial) {
+    if (target || getParentPath(continuedPartial.path) === directoryPath) return continuedPartial;
+    await removeIfPresent(fileSystem, continuedPartial.path);
+  }
+
+  const result = await createPartial(fileSystem, request, directoryPath, getPartialMode(target));
+  if (!(result instanceof FileError)) return result;
+  if (!target || result.reason !== 'permission') throw result;
+
+  const homePath = await fileSystem.resolvePath('.').catch((error: unknown) => {
+    if (error instanceof FileError) return null;
+    throw error;
+  });
+  const homeResult = homePath && (await createPartial(fileSystem, request, homePath, OWNER_ONLY_MODE));
+  return !homeResult || homeResult instanceof FileError ? null : homeResult;
+}
+
+/**
+ * Writes `content` to a partial file, checks its size, and only then puts it at `path`. The mode and
+ * owner of an existing file survive, and so does a symlink to it. Resolves with the number of bytes.
+ */
+export async function writeFileSafely(fileSystem: FileSystem, request: SafeWriteRequest): Promise<number> {
+  const { existing, content, partialName, modifiedAt, signal } = request;
+  const target = existing && (await resolveTarget(fileSystem, existing));
+  const path = target?.path ?? request.path;
+  try {
+    const partial = await stageContent(fileSystem, request, target);
+    if (partial) await request.verify?.(partial);
+    throwIfAborted(signal);
+    if (partial) {
+      const byteCount = partial.offset;
+      await commitPartialFile(fileSystem, { partialPath: partial.path, byteCount, path, target, modifiedAt });
+      return byteCount;
+    }
+    const byteCount = await overwriteInPlace(fileSystem, target as FileEntry, content);
+    await trySetModifiedAt(fileSystem, path, modifiedAt);
+    return byteCount;
+  } catch (error) {
+    // The user knows the file by its destination path, not by its partial name.
+    if (!(error instanceof FileError) || getBaseName(error.path) !== partialName) throw error;
+    throw new FileError(error.reason, 'write', request.path, error.detail);
+  }
+}

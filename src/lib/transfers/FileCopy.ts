@@ -1,0 +1,198 @@
+import { createFileContent, startsWithContent } from '../files/content';
+import { followLink, isEntryError, removeIfPresent } from '../files/entryLookup';
+import { FileError, isFileError } from '../files/FileError';
+import type { FileEntry } from '../files/FileSystem';
+import { writeFileSafely, type PartialFile } from '../files/writeFileSafely';
+import type { DestinationDirectory } from './DestinationDirectory';
+import { getVersion, isSameVersion, type PendingItem } from './Journal';
+import type { PlanItem } from './planTransfer';
+import { isEarlierCopy, resolveConflict } from './resolveConflict';
+import type { RunContext } from './RunContext';
+
+/** Every SFTP server returns this much in one read, so such a file cannot mix two versions. */
+const SINGLE_READ_BYTES = 32 * 1024;
+/** The size that each file in /sys reports, whatever it holds. */
+const SYSFS_FILE_SIZE = 4096;
+/** After an error of its own, a file keeps only a partial file of at least this size. */
+const MIN_KEPT_PARTIAL_BYTES = 1024 * 1024;
+const MAX_RESTART_COUNT = 2;
+const MAX_RENAME_COUNT = 20;
+
+class SourceChangedError extends Error {
+  constructor(readonly entry: FileEntry) {
+    super(`${entry.path} changed while it was read`);
+  }
+}
+
+/** Copies one file of a plan: its conflict, its safe write, and a restart if the source changes. */
+export class FileCopy {
+  private source: FileEntry;
+  /** This file's share of the transfer's `doneBytes`. */
+  private countedBytes: number;
+  private hasRestarted = false;
+
+  constructor(
+    private readonly context: RunContext,
+    private readonly item: PlanItem,
+    private readonly pending: PendingItem,
+    private readonly directory: DestinationDirectory,
+  ) {
+    this.source = item.node.entry;
+    this.countedBytes = pending.partial?.offset ?? 0;
+  }
+
+  /** Resolves with the name of the copy, or with null if the file is skipped. */
+  async run(): Promise<string | null> {
+    try {
+      return await this.copyOrSkip();
+    } catch (error) {
+      if (isEntryError(error) && (this.pending.partial?.offset ?? 0) < MIN_KEPT_PARTIAL_BYTES) {
+        await this.removePartial().catch(() => undefined);
+      }
+      throw error;
+    }
+  }
+
+  private async copyOrSkip(): Promise<string | null> {
+    const { context, directory, pending, source } = this;
+    const mappedName = directory.getMappedName(this.item.node.name);
+    const name = pending.decision?.name ?? mappedName;
+    const existing = await directory.findEntry(name);
+    if (!existing) return this.writeNewFile(name, mappedName);
+
+    const target = await followLink(context.destination, existing);
+    const overwritten = pending.decision?.overwritten;
+    if (!overwritten || !isSameVersion(overwritten, target)) {
+      if (await isEarlierCopy(context, source, target)) return this.finishUnwritten(name);
+      const resolution = await resolveConflict(context, source, { ...target, name, path: existing.path });
+      if (resolution === 'skip') return this.finishUnwritten(null);
+      if (resolution === 'rename') return this.writeNewFile(await this.claimNewName(mappedName), mappedName);
+      pending.decision = { name, overwritten: getVersion(target) };
+    }
+    await this.writeFile(name, existing);
+    return name;
+  }
+
+  private async claimNewName(mappedName: string): Promise<string> {
+    const name = await this.directory.claimNumberedName(mappedName, false);
+    this.pending.decision = { name, overwritten: null };
+    return name;
+  }
+
+  /**
+   * A name can turn out to be taken only at the final rename: by a file that appeared meanwhile, or by
+   * one that the destination takes for the same name. Nobody agreed to overwrite it, so both are kept.
+   */
+  private async writeNewFile(firstName: string, mappedName: string): Promise<string> {
+    let name = firstName;
+    for (let renameCount = 0; ; renameCount += 1) {
+      try {
+        await this.writeFile(name, null);
+        return name;
+      } catch (error) {
+        if (!isFileError(error, 'exists') || renameCount === MAX_RENAME_COUNT) throw error;
+        name = await this.claimNewName(mappedName);
+      }
+    }
+  }
+
+  private async writeFile(name: string, existing: FileEntry | null): Promise<void> {
+    const { context, pending } = this;
+    if (pending.partial && !isSameVersion(pending.partial.source, this.source)) await this.restart();
+    for (let restartCount = 0; ; restartCount += 1) {
+      try {
+        return this.countFinalSize(await context.limitOpenFiles(() => this.writeOnce(name, existing)));
+      } catch (error) {
+        if (!(error instanceof SourceChangedError)) throw error;
+        this.source = error.entry;
+        await this.restart();
+        if (restartCount === MAX_RESTART_COUNT) {
+          throw new FileError(
+            'failure',
+            'read',
+            this.source.path,
+            'The file kept changing while it was read',
+          );
+        }
+      }
+    }
+  }
+
+  private writeOnce(name: string, existing: FileEntry | null): Promise<number> {
+    const { context, pending, source } = this;
+    const version = getVersion(source);
+    return writeFileSafely(context.destination, {
+      path: this.directory.getPath(name),
+      existing,
+      content: createFileContent(context.source, source.path, source.size),
+      partialName: context.journal.getPartialName(pending),
+      partial: pending.partial,
+      // A provider that does not know the date reports 0.
+      modifiedAt: source.modifiedAt > 0 ? source.modifiedAt : undefined,
+      signal: context.signal,
+      onPartial: (partial) => {
+        pending.partial = { ...partial, source: version };
+        context.report.measureBytes(Math.max(0, partial.offset - this.countedBytes));
+        this.setCountedBytes(partial.offset);
+      },
+      verify: (partial) => this.verifySource(partial),
+    });
+  }
+
+  /** Rejects unless `partial` holds one whole version of the source. */
+  private async verifySource({ path, offset: byteCount }: PartialFile): Promise<void> {
+    const { context, source } = this;
+    if (byteCount === source.size && byteCount <= SINGLE_READ_BYTES) return;
+    const current = await context.source.stat(source.path);
+    if (isSameVersion(current, source)) {
+      if (byteCount >= source.size || source.size === SYSFS_FILE_SIZE) return;
+      throw new FileError(
+        'failure',
+        'read',
+        source.path,
+        `It ended after ${byteCount} of ${source.size} bytes`,
+      );
+    }
+    // A log that is being appended to never stops changing, but a copy of its beginning is a true version.
+    const hasGrown = current.size > source.size && byteCount >= source.size;
+    const copy = createFileContent(context.destination, path, byteCount);
+    const original = createFileContent(context.source, source.path, byteCount);
+    if (hasGrown && (await startsWithContent(original, copy, context.signal))) return;
+    throw new SourceChangedError(current);
+  }
+
+  private async restart(): Promise<void> {
+    const hasLostProgress = (this.pending.partial?.offset ?? 0) > 0;
+    await this.removePartial();
+    if (!hasLostProgress || this.hasRestarted) return;
+    this.hasRestarted = true;
+    const message = 'The source changed, so it was copied from the start';
+    this.context.report.addNote({ type: 'restarted', path: this.item.path, message });
+  }
+
+  private async finishUnwritten(name: string | null): Promise<string | null> {
+    await this.removePartial();
+    this.countFinalSize(this.source.size);
+    return name;
+  }
+
+  private async removePartial(): Promise<void> {
+    const { partial } = this.pending;
+    if (!partial) return;
+    // If the removal fails, the file stays on record for the clean-up, but is never continued.
+    this.pending.partial = { ...partial, offset: 0 };
+    this.setCountedBytes(0);
+    await removeIfPresent(this.context.destination, partial.path);
+    this.pending.partial = undefined;
+  }
+
+  private setCountedBytes(byteCount: number): void {
+    this.context.report.adjustTotals({ doneBytes: byteCount - this.countedBytes });
+    this.countedBytes = byteCount;
+  }
+
+  private countFinalSize(byteCount: number): void {
+    this.setCountedBytes(byteCount);
+    this.context.report.adjustTotals({ totalBytes: byteCount - this.item.node.entry.size, doneFileCount: 1 });
+  }
+}
