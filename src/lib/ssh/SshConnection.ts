@@ -39,6 +39,10 @@ export class SshConnection {
     return this.software.startsWith('OpenSSH');
   }
 
+  get isDropbear(): boolean {
+    return this.software.startsWith('dropbear');
+  }
+
   /** Runs the handshake and the login over `socket`. `mapLoginError` maps what ssh2 emits meanwhile. */
   async start(
     socket: Duplex,

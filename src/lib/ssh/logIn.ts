@@ -1,12 +1,12 @@
 import type { Duplex } from 'node:stream';
-import type { AuthHandlerMiddleware, VerifyCallback } from 'ssh2';
+import type { AuthHandlerMiddleware } from 'ssh2';
 
 import { getAlgorithms } from './algorithms';
 import { Authenticator } from './Authenticator';
-import { createAuthError, createConnError, createTimeoutError, toLoginError } from './connectionErrors';
+import { createAuthError, createTimeoutError, toLoginError } from './connectionErrors';
 import { describeHostKey } from './describeHostKey';
 import type { SshConnection } from './SshConnection';
-import { type ConnectOptions, formatAddress, type HostKey, type HostKeyCallback } from './SshTransport';
+import type { ConnectOptions, HostKey, HostKeyCallback } from './SshTransport';
 
 /** Connects one hop, verifies its host key and authenticates. Resolves with the accepted host key. */
 export async function logIn(
@@ -17,7 +17,9 @@ export async function logIn(
 ): Promise<HostKey> {
   const { profile: hop, timeouts, client } = connection;
   const closeConnection = (error: Error): void => connection.close(error);
-  let acceptedKeyBlob: Buffer | null = null;
+  let pinnedKeyBlob: Buffer | undefined;
+  let acceptedHostKey: HostKey | undefined;
+  let verification: Promise<void> | undefined;
   let timer: ReturnType<typeof setTimeout> | undefined;
 
   function startTimeout(): void {
@@ -35,25 +37,27 @@ export async function logIn(
     return result;
   }
 
-  function getAcceptedKeyBlob(): Buffer {
-    if (acceptedKeyBlob) return acceptedKeyBlob;
-    const message = `SSH handshake with ${formatAddress(hop)} failed`;
-    throw createConnError('PROTOCOL', message, hop, 'The server skipped the key exchange');
+  /**
+   * Pins the key of the first key exchange for every rekey. The verdict on it comes later, in
+   * `verifyHostKey`: ssh2 2.1.0 corrupts the stream at the first rekey if this function defers.
+   */
+  function pinHostKey(keyBlob: Buffer): boolean {
+    pinnedKeyBlob ??= Buffer.from(keyBlob);
+    return pinnedKeyBlob.equals(keyBlob);
   }
 
-  async function verifyFirstHostKey(keyBlob: Buffer, verify: VerifyCallback): Promise<void> {
+  /** Runs once the server has proved that it holds the key, and before even the user name is sent. */
+  async function verifyHostKey(): Promise<void> {
+    if (!pinnedKeyBlob) throw createOutOfOrderError();
+    const hostKey = describeHostKey(pinnedKeyBlob);
     options.onStep?.('verifyingHost', hop);
-    await runCallback(() => onHostKey(describeHostKey(keyBlob), hop));
-    acceptedKeyBlob = keyBlob;
+    await runCallback(() => onHostKey(hostKey, hop));
+    acceptedHostKey = hostKey;
     options.onStep?.('authenticating', hop);
-    verify(true);
   }
 
-  /** ssh2 calls this again on every rekey. Returning undefined defers the verdict to `verify`. */
-  function verifyHostKey(keyBlob: Buffer, verify: VerifyCallback): boolean | undefined {
-    if (acceptedKeyBlob) return acceptedKeyBlob.equals(keyBlob);
-    verifyFirstHostKey(Buffer.from(keyBlob), verify).catch(closeConnection);
-    return undefined;
+  function createOutOfOrderError(): Error {
+    return toLoginError(new Error('The server sent its messages out of order'), hop, null);
   }
 
   const authenticator = new Authenticator(hop, {
@@ -63,14 +67,14 @@ export async function logIn(
   });
 
   const authHandler: AuthHandlerMiddleware = (acceptedMethods, isPartialSuccess, sendRequest) => {
-    Promise.resolve()
-      .then(getAcceptedKeyBlob)
+    verification ??= verifyHostKey();
+    verification
       .then(() => authenticator.chooseRequest(acceptedMethods, isPartialSuccess))
       .then(sendRequest)
       .catch(closeConnection);
   };
 
-  client.on('banner', (text) => options.onBanner?.(text, hop));
+  client.on('banner', (text) => acceptedHostKey && options.onBanner?.(text, hop));
   client.on('change password', (prompt) =>
     closeConnection(createAuthError(hop, 'password', `The password has expired: ${prompt}`)),
   );
@@ -83,12 +87,13 @@ export async function logIn(
       {
         username: hop.username,
         algorithms: getAlgorithms(hop.trustedKeyTypes),
-        hostVerifier: verifyHostKey,
+        hostVerifier: pinHostKey,
         authHandler,
       },
       (error) => toLoginError(error, hop, authenticator.lastMethod),
     );
-    return describeHostKey(getAcceptedKeyBlob());
+    if (!acceptedHostKey) throw createOutOfOrderError();
+    return acceptedHostKey;
   } finally {
     clearTimeout(timer);
     authenticator.eraseSecrets();

@@ -12,6 +12,10 @@ const STRIPE_IDLE_TIMEOUT_MS = 15_000;
 /** A server frees the session of a closed channel only after its process has exited. */
 const REFUSAL_RETRY_DELAY_MS = 300;
 
+function isStartError(error: unknown): error is ConnError {
+  return error instanceof ConnError && error.code === 'PROTOCOL';
+}
+
 /**
  * Shares the server's session limit. The main SFTP channel serves browsing and every open file.
  * Stripe channels only add flow-control window to large transfers, so they can be closed at any time.
@@ -86,11 +90,15 @@ export class ChannelPool {
   private openMainChannel(): Promise<SftpChannel> {
     this.mainChannelOpening ??= this.openWithPriority(async () => {
       if (this.startError && this.connection.isOpen) throw this.startError;
-      this.mainChannel = await openSftpChannel(this.connection);
+      this.mainChannel = await openSftpChannel(this.connection).catch((error: unknown) => {
+        // Dropbear closes a new channel if the process of another one exits at the same moment.
+        if (!isStartError(error) || !this.connection.isDropbear) throw error;
+        return openSftpChannel(this.connection);
+      });
       return this.mainChannel;
     })
       .catch((error: unknown) => {
-        if (error instanceof ConnError && error.code === 'PROTOCOL') this.startError = error;
+        if (isStartError(error)) this.startError = error;
         if (!isChannelRefusal(error)) throw error;
         const message = 'The server allows no more sessions — close the terminal to use files';
         throw createConnError('PROTOCOL', message, this.connection.profile, error.message);

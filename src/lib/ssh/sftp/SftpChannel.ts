@@ -52,7 +52,7 @@ export class SftpChannel {
   constructor(connection: SshConnection, sftp: SFTPWrapper) {
     this.connection = connection;
     this.sftp = sftp;
-    const isLargeRequestAllowed = connection.isOpenSsh || connection.software.startsWith('dropbear');
+    const isLargeRequestAllowed = connection.isOpenSsh || connection.isDropbear;
     this.maxRequestSize = isLargeRequestAllowed ? OPENSSH_REQUEST_SIZE : PORTABLE_REQUEST_SIZE;
     for (const eventName of ['error', 'end', 'close']) sftp.on(eventName, () => (this.isAvailable = false));
   }

@@ -7,8 +7,8 @@ import type { ChannelPool } from './ChannelPool';
 import { explainCreateFailure, explainWriteFailure, refuseExistingPath } from './explainFailure';
 import type { InFlightBudget, Reservation } from './InFlightBudget';
 import type { SftpChannel } from './SftpChannel';
-import { toFileError } from './sftpErrors';
-import { openHandle, StripedFile } from './StripedFile';
+import { createClientRefusal, getResultOrNull, toFileError } from './sftpErrors';
+import { closeHandle, type FileHandle, openHandle, statHandle, StripedFile } from './StripedFile';
 
 const { WRITE, CREAT, TRUNC, EXCL } = utils.sftp.OPEN_MODE;
 
@@ -19,20 +19,44 @@ export async function openWriteStream(
   path: string,
   { offset = 0, isExclusive = false, mode = 0o666, expectedSize = 0, onProgress }: WriteOptions,
 ): Promise<WriteStream> {
-  // Some servers other than OpenSSH ignore the EXCL flag.
-  if (isExclusive && !pool.connection.isOpenSsh) await refuseExistingPath(channel, path);
-  const opening =
+  const handle =
     offset > 0
-      ? openHandle(channel, path, WRITE)
-      : openHandle(channel, path, WRITE | CREAT | TRUNC | (isExclusive ? EXCL : 0), mode);
-  const handle = await opening.catch(async (error: unknown) => {
-    throw isExclusive
-      ? await explainCreateFailure(error, channel, path)
-      : await explainWriteFailure(error, channel, getParentPath(path));
-  });
+      ? await openForResume(channel, path, offset)
+      : await createFile(channel, path, isExclusive, mode);
   const file = new StripedFile(pool, handle);
   file.addStripes(expectedSize - offset, path, WRITE);
   return new SftpWriteStream(file, budget, path, offset, onProgress);
+}
+
+async function createFile(
+  channel: SftpChannel,
+  path: string,
+  isExclusive: boolean,
+  mode: number,
+): Promise<FileHandle> {
+  // Some servers other than OpenSSH ignore the EXCL flag.
+  if (isExclusive && !channel.connection.isOpenSsh) await refuseExistingPath(channel, path);
+  try {
+    return await openHandle(channel, path, WRITE | CREAT | TRUNC | (isExclusive ? EXCL : 0), mode);
+  } catch (error) {
+    throw isExclusive
+      ? await explainCreateFailure(error, channel, path)
+      : await explainWriteFailure(error, channel, getParentPath(path));
+  }
+}
+
+/**
+ * Servers on object storage truncate a file whenever it is opened for writing. rclone is known to, so
+ * its file is left alone; for the others, the size after opening shows whether the bytes were kept.
+ */
+async function openForResume(channel: SftpChannel, path: string, offset: number): Promise<FileHandle> {
+  const refusal = createClientRefusal('unsupported', `The server cannot continue a file at offset ${offset}`);
+  if (channel.connection.software.startsWith('rclone')) throw refusal;
+  const handle = await openHandle(channel, path, WRITE);
+  const stats = await getResultOrNull(statHandle(handle));
+  if (stats && stats.size >= offset) return handle;
+  await getResultOrNull(closeHandle(handle));
+  throw refusal;
 }
 
 /** Keeps as many writes in flight as the budget allows, and tracks the contiguous acknowledged prefix. */
