@@ -20,9 +20,14 @@ function forwardEvents(terminal: Terminal): void {
   const textEncoder = new TextEncoder();
   terminal.onData((text) => postToApp({ type: 'input', base64: encodeBase64(textEncoder.encode(text)) }));
   terminal.onBinary((binaryText) => postToApp({ type: 'input', base64: btoa(binaryText) }));
-  terminal.onSelectionChange(() =>
-    postToApp({ type: 'selectionChanged', hasSelection: terminal.hasSelection() }),
-  );
+
+  // xterm also fires this event for each key, when it clears a selection that is already empty.
+  let hasSelection = false;
+  terminal.onSelectionChange(() => {
+    if (terminal.hasSelection() === hasSelection) return;
+    hasSelection = !hasSelection;
+    postToApp({ type: 'selectionChanged', hasSelection });
+  });
 }
 
 /** Keeps the terminal fitted to `container`. Returns the function that schedules another fit. */

@@ -38,6 +38,16 @@ export function TerminalFrame({ ref, html, onMessage }: TerminalViewProps): Reac
     return () => window.removeEventListener('message', forwardMessage);
   }, [onMessage]);
 
+  useEffect(() => {
+    // On a phone, pressing a key of the key bar leaves the focus in the WebView.
+    const keepFocus = (event: MouseEvent): void => {
+      const isButton = event.target instanceof Element && event.target.closest('button') !== null;
+      if (isButton && document.activeElement === frameRef.current) event.preventDefault();
+    };
+    document.addEventListener('mousedown', keepFocus);
+    return () => document.removeEventListener('mousedown', keepFocus);
+  }, []);
+
   return (
     <iframe ref={frameRef} title="Terminal" sandbox="allow-scripts" srcDoc={frameHtml} style={FRAME_STYLE} />
   );

@@ -136,7 +136,6 @@ export function createTerminalStore({ sessions, dialogs, toasts }: CoreStores): 
       case 'modifiersChanged':
         return patchTerminal(sessionId, { latchedModifiers: event.modifiers });
       case 'selectionChanged':
-        if (event.hasSelection === terminal.hasSelection) return;
         return patchTerminal(sessionId, { hasSelection: event.hasSelection });
       case 'pasteNeedsConfirmation':
         return void confirmPaste(terminal, event.text);
