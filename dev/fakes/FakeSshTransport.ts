@@ -1,16 +1,16 @@
-import { ConnError } from '../../src/lib/errors';
+import type { ConnError } from '../../src/lib/errors';
 import { FileError, type FileErrorReason, type FileOperation } from '../../src/lib/files/FileError';
 import { joinPath } from '../../src/lib/files/paths';
-import {
-  formatAddress,
-  type ConnectOptions,
-  type HostKey,
-  type HostKeyCallback,
-  type ServerInfo,
-  type Shell,
-  type ShellListener,
-  type SshProfile,
-  type SshTransport,
+import { createConnectionLostError, formatDetail } from '../../src/lib/ssh/connectionErrors';
+import type {
+  ConnectOptions,
+  HostKey,
+  HostKeyCallback,
+  ServerInfo,
+  Shell,
+  ShellListener,
+  SshProfile,
+  SshTransport,
 } from '../../src/lib/ssh/SshTransport';
 import type { FakeConnection, FakeServer } from './FakeServer';
 import { FakeShell } from './FakeShell';
@@ -30,7 +30,7 @@ export class FakeSshTransport extends MemoryFileSystem implements SshTransport, 
   /** Aborted when the connection ends. */
   private readonly lifetime = new AbortController();
   private readonly shells: FakeShell[] = [];
-  private endpoint = { host: '', port: 0 };
+  private endpoint = { host: '', port: 0, username: '' };
   private onConnectionLost: ConnectOptions['onConnectionLost'];
 
   constructor(server: FakeServer, getJumpServer: (hop: SshProfile) => FakeServer = () => server) {
@@ -102,7 +102,7 @@ export class FakeSshTransport extends MemoryFileSystem implements SshTransport, 
   }
 
   protected override createError(reason: FileErrorReason, operation: FileOperation, path: string): FileError {
-    const detail = `${formatAddress(this.endpoint)}: ${SFTP_STATUS_TEXTS[reason] ?? 'Failure'}`;
+    const detail = formatDetail(this.endpoint, SFTP_STATUS_TEXTS[reason] ?? 'Failure');
     return new FileError(reason, operation, path, detail);
   }
 
@@ -131,7 +131,6 @@ export class FakeSshTransport extends MemoryFileSystem implements SshTransport, 
   }
 
   private createLostError(): ConnError {
-    const address = formatAddress(this.endpoint);
-    return new ConnError('NETWORK_LOST', `Connection to ${address} was lost`, `${address}: ECONNRESET`);
+    return createConnectionLostError(this.endpoint, 'read ECONNRESET');
   }
 }

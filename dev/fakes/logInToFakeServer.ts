@@ -1,50 +1,23 @@
-import { ConnError, throwIfAborted } from '../../src/lib/errors';
-import {
-  formatAddress,
-  type ConnectOptions,
-  type ConnectStep,
-  type Credential,
-  type HostKey,
-  type HostKeyCallback,
-  type SshProfile,
+import { type ConnError, throwIfAborted } from '../../src/lib/errors';
+import { createAuthError, toLoginError, toSocketError } from '../../src/lib/ssh/connectionErrors';
+import type {
+  ConnectOptions,
+  ConnectStep,
+  Credential,
+  HostKey,
+  HostKeyCallback,
+  SshProfile,
 } from '../../src/lib/ssh/SshTransport';
 import { CHANGED_HOST_KEY, type FakeServer } from './FakeServer';
 import { waitForDelay } from './timing';
 
-function createUnreachableError(server: FakeServer, hop: SshProfile): ConnError | null {
-  const address = formatAddress(hop);
-  switch (server.failure) {
-    case 'DNS':
-      return new ConnError(
-        'DNS',
-        `Cannot resolve ${hop.host} — check the host name`,
-        `${address}: ENOTFOUND`,
-      );
-    case 'REFUSED':
-      return new ConnError(
-        'REFUSED',
-        `Connection refused at ${address} — is sshd running?`,
-        `${address}: ECONNREFUSED`,
-      );
-    case 'TIMEOUT':
-      return new ConnError('TIMEOUT', `Connection to ${address} timed out`, `${address}: ETIMEDOUT`);
-    case 'PROTOCOL':
-      return new ConnError(
-        'PROTOCOL',
-        `${address} is not an SSH server`,
-        `${address}: HTTP/1.1 400 Bad Request`,
-      );
-    default:
-      return null;
-  }
-}
+const SOCKET_ERROR_CODES = { DNS: 'ENOTFOUND', REFUSED: 'ECONNREFUSED', TIMEOUT: 'ETIMEDOUT' };
 
-function createAuthError(server: FakeServer, hop: SshProfile, method: string): ConnError {
-  return new ConnError(
-    'AUTH_FAILED',
-    `Authentication failed for ${hop.username} (${method})`,
-    `${formatAddress(hop)}: the server accepts ${server.acceptedMethods.join(', ')}`,
-  );
+function createUnreachableError({ failure }: FakeServer, hop: SshProfile): ConnError | null {
+  if (failure === 'PROTOCOL') return toLoginError(new Error('Invalid identification string'), hop, null);
+  if (failure !== 'DNS' && failure !== 'REFUSED' && failure !== 'TIMEOUT') return null;
+  const code = SOCKET_ERROR_CODES[failure];
+  return toSocketError(Object.assign(new Error(`connect ${code}`), { code }), hop);
 }
 
 function isCredentialValid(server: FakeServer, credential: Credential): boolean {
@@ -77,16 +50,17 @@ export async function logInToFakeServer(
   await beginStep('authenticating');
   if (server.banner) options.onBanner?.(server.banner, hop);
   const { acceptedMethods } = server;
+  const reason = `Server accepts: ${acceptedMethods.join(', ')}`;
   const credential = await options.getCredential({ hop, acceptedMethods, isAdditionalFactor: false });
   const method = credential.type === 'password' ? 'password' : 'publickey';
   if (!acceptedMethods.includes(method) || !isCredentialValid(server, credential)) {
-    throw createAuthError(server, hop, method);
+    throw createAuthError(hop, method, reason);
   }
 
   if (server.oneTimeCode !== null) {
     const prompts = [{ text: 'Verification code: ', isSecret: true }];
     const [code] = await options.answerChallenge({ hop, title: '', instructions: '', prompts });
-    if (code !== server.oneTimeCode) throw createAuthError(server, hop, 'keyboard-interactive');
+    if (code !== server.oneTimeCode) throw createAuthError(hop, 'keyboard-interactive', reason);
   }
   return hostKey;
 }
