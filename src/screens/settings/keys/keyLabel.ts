@@ -1,0 +1,9 @@
+import { z } from 'zod';
+
+import { MAX_NAME_LENGTH } from '@/lib/storage/records';
+
+export const keyLabelSchema = z
+  .string()
+  .trim()
+  .min(1, 'Enter a name')
+  .max(MAX_NAME_LENGTH, `Use at most ${MAX_NAME_LENGTH} characters`);
