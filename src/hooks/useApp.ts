@@ -4,6 +4,8 @@ import { type ExtractState, type StoreApi, useStore } from 'zustand';
 import type { Services } from '@/services/Services';
 import type { AppStores } from '@/stores/createAppStores';
 
+type AppStates = { [Name in keyof AppStores]: ExtractState<AppStores[Name]> };
+
 interface AppContextValue {
   services: Services;
   stores: AppStores;
@@ -27,9 +29,10 @@ export function useStores(): AppStores {
 }
 
 /** Subscribes to part of one store. `selector` must return a stable value; see zustand's `useShallow`. */
-export function useAppStore<Name extends keyof AppStores, Selection>(
+export function useAppStore<Name extends keyof AppStates, Selection>(
   name: Name,
-  selector: (state: ExtractState<AppStores[Name]>) => Selection,
+  selector: (state: AppStates[Name]) => Selection,
 ): Selection {
-  return useStore(useStores()[name] as unknown as StoreApi<ExtractState<AppStores[Name]>>, selector);
+  const stores: { [Key in keyof AppStates]: StoreApi<AppStates[Key]> } = useStores();
+  return useStore<StoreApi<AppStates[Name]>, Selection>(stores[name], selector);
 }

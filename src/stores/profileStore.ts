@@ -16,7 +16,7 @@ export interface ProfileState {
   /** Adds each draft, or replaces the profile with its id. Resolves with whether the write succeeded. */
   saveProfiles(drafts: ProfileDraft[]): Promise<boolean>;
   /** The copy has no saved password. */
-  duplicateProfile(profile: ConnectionProfile): ProfileDraft;
+  duplicateProfile(profile: ProfileDraft): ProfileDraft;
   /** Rejects, and keeps the profile, if its saved password cannot be deleted. */
   deleteProfile(profileId: string): Promise<void>;
   markUsed(profileId: string): void;
@@ -63,7 +63,7 @@ export function createProfileStore(storage: StorageStore, secretStore: SecretSto
         return commitProfiles([...profilesById.values()]);
       },
 
-      duplicateProfile(profile: ConnectionProfile): ProfileDraft {
+      duplicateProfile(profile: ProfileDraft): ProfileDraft {
         const name = createUniqueName(`${profile.name} copy`, collectNormalizedNames(get().profiles));
         const copy = { ...profile, id: createUuid(), name };
         void get().saveProfiles([copy]);

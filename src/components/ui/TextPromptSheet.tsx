@@ -15,6 +15,8 @@ interface TextPromptSheetProps extends Pick<HeroProps, 'icon' | 'iconColor' | 't
   submitLabel: string;
   /** Returns the error to show for non-empty text, which also disables the submit button. */
   validate?: (text: string) => string | undefined;
+  /** Shown whatever the text is, and disables the submit button. */
+  blockingError?: string;
   /** The sheet closes when this succeeds. If it throws, the message is shown and the text is kept. */
   onSubmit: (text: string) => void | Promise<void>;
   onClose: () => void;
@@ -26,6 +28,7 @@ export function TextPromptSheet({
   initialText = '',
   submitLabel,
   validate,
+  blockingError,
   onSubmit,
   onClose,
   ...heroProps
@@ -33,7 +36,7 @@ export function TextPromptSheet({
   const [text, setText] = useState(initialText);
   const [submitError, setSubmitError] = useState(field.error);
   const [isSubmitting, setIsSubmitting] = useState(false);
-  const validationError = text === '' ? undefined : validate?.(text);
+  const validationError = blockingError ?? (text === '' ? undefined : validate?.(text));
   const canSubmit = text !== '' && validationError === undefined;
 
   function changeText(nextText: string): void {

@@ -8,6 +8,8 @@ import type { LoginContext } from './LoginContext';
 
 /** Supplies the credentials of one login, from secure storage or from the user. */
 export class CredentialProvider {
+  /** The keys that the user chose in a sign-in prompt, by profile id. */
+  readonly chosenKeys = new Map<string, SshKey>();
   /** By profile id. They are saved only once the login has succeeded. */
   private readonly passwordsToRemember = new Map<string, { hop: ProfileDraft; password: string }>();
 
@@ -71,7 +73,10 @@ export class CredentialProvider {
     const { ask } = this.context.prompts.getState();
     const answer = await ask('signIn', hop, { isPasswordAccepted, canRemember, keys }, this.signal);
     if (answer === null) throw new CancelledError();
-    if (answer.type === 'key') return this.unlockKey(hop, answer.key);
+    if (answer.type === 'key') {
+      this.chosenKeys.set(hop.id, answer.key);
+      return this.unlockKey(hop, answer.key);
+    }
     if (answer.shouldRemember) this.passwordsToRemember.set(hop.id, { hop, password: answer.password });
     return { type: 'password', password: answer.password };
   }
@@ -85,7 +90,7 @@ export class CredentialProvider {
 
     const { ask } = this.context.prompts.getState();
     for (let hasFailed = false; ; hasFailed = true) {
-      const passphrase = await ask('passphrase', hop, { key, hasFailed }, this.signal);
+      const passphrase = await ask('passphrase', hop, { sshKey: key, hasFailed }, this.signal);
       if (passphrase === null) throw new CancelledError();
       try {
         return { type: 'privateKey', privateKey: await keyOperations.unlockKey(secret, passphrase) };

@@ -2,7 +2,7 @@ import { CancelledError, type ConnError, throwIfAborted } from '@/lib/errors';
 import { resolveJumpChain } from '@/lib/profiles/jumpChain';
 import { findKnownHosts } from '@/lib/ssh/hostKeyPolicy';
 import type { ConnectStep, ServerInfo, SshProfile, SshTransport } from '@/lib/ssh/SshTransport';
-import type { KnownHost, ProfileDraft } from '@/lib/storage/records';
+import type { KnownHost, ProfileDraft, SshKey } from '@/lib/storage/records';
 
 import { CredentialProvider } from './CredentialProvider';
 import type { LoginContext } from './LoginContext';
@@ -30,6 +30,8 @@ export interface Login {
   transport: SshTransport;
   serverInfo: ServerInfo;
   progress: LoginProgress;
+  /** The key that the user chose for the server itself, if its profile names none. */
+  chosenKey?: SshKey;
 }
 
 function createSshProfile(hop: ProfileDraft, jumpHops: ProfileDraft[], knownHosts: KnownHost[]): SshProfile {
@@ -93,7 +95,7 @@ export async function logIn(
     );
     throwIfAborted(options.signal);
     void credentials.rememberPasswords();
-    return { transport, serverInfo, progress };
+    return { transport, serverInfo, progress, chosenKey: credentials.chosenKeys.get(target.id) };
   } catch (error) {
     transport.disconnect();
     throw error;

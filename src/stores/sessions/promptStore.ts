@@ -16,7 +16,7 @@ interface PromptTypes {
   };
   /** The saved password was entered for `savedAccount`, which is not the account being signed in to. */
   savedPassword: { request: { savedAccount: string }; answer: 'send' | 'enterAnother' };
-  passphrase: { request: { key: SshKey; hasFailed: boolean }; answer: string };
+  passphrase: { request: { sshKey: SshKey; hasFailed: boolean }; answer: string };
   challenge: { request: Omit<LoginChallenge, 'hop'>; answer: string[] };
 }
 

@@ -12,6 +12,7 @@ import {
 } from '@/lib/ssh/SshTransport';
 import type { ProfileDraft } from '@/lib/storage/records';
 
+import { getKeyAuthMethod } from '../keyStore';
 import type { NetworkStore } from '../networkStore';
 import type { SettingsStore } from '../settingsStore';
 import { logIn, type LoginOptions, type LoginProgress } from './logIn';
@@ -169,7 +170,7 @@ export function createSessionStore(context: SessionContext): SessionStore {
     const { id } = profile;
     try {
       if (!context.network.getState().isOnline) throw createOfflineError(profile);
-      const { transport, serverInfo } = await logIn(context, profile, {
+      const { transport, serverInfo, chosenKey } = await logIn(context, profile, {
         signal,
         onProgress: (progress) => {
           if (!signal.aborted) patchSession(id, { state: progress.step, progress });
@@ -180,6 +181,12 @@ export function createSessionStore(context: SessionContext): SessionStore {
       });
       if (signal.aborted) transport.disconnect();
       else patchSession(id, { state: 'connected', transport, serverInfo });
+      // Reconnect and "Save as profile" then use the key that worked.
+      if (chosenKey && !store.getState().sessions[id]?.isSaved) {
+        patchSession(id, {
+          profile: { ...profile, authMethod: getKeyAuthMethod(chosenKey), keyId: chosenKey.id },
+        });
+      }
     } catch (error) {
       if (signal.aborted) return false;
       if (error instanceof CancelledError) endAttempt(id, { state: 'disconnected' });

@@ -1,0 +1,81 @@
+import type { ReactElement } from 'react';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+
+import { Menu } from '@/components/ui/Menu';
+import { SectionHeader } from '@/components/ui/SectionHeader';
+import { Text } from '@/components/ui/Text';
+import { colors, DISABLED_OPACITY, PRESSED_OPACITY, radii, spacing } from '@/constants/theme';
+import { useAppStore } from '@/hooks/useApp';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
+import type { ConnectionProfile } from '@/lib/storage/records';
+import { formatAge } from '@/lib/text/format';
+
+import { ProfileAvatar } from './ProfileAvatar';
+import { useProfileActions } from './useProfileActions';
+
+function RecentCard({ profile }: { profile: ConnectionProfile }): ReactElement {
+  const { isConnected, openWorkspace, menuSections } = useProfileActions(profile);
+  const isOnline = useAppStore('network', (state) => state.isOnline);
+  const isLargeText = useIsLargeText();
+  const status = isConnected ? 'Connected' : formatAge(profile.lastUsedAt ?? profile.createdAt);
+
+  return (
+    <Menu trigger="longPress" title={profile.name} sections={menuSections}>
+      {({ onLongPress }) => (
+        <Pressable
+          role="button"
+          aria-label={`Recent: ${profile.name}, ${status}`}
+          onPress={openWorkspace}
+          onLongPress={onLongPress}
+          style={({ pressed }) => [
+            styles.card,
+            isLargeText && styles.wideCard,
+            pressed && styles.pressed,
+            !isOnline && styles.disabled,
+          ]}
+        >
+          <ProfileAvatar name={profile.name} isConnected={isConnected} backdrop="surface" />
+          <View style={styles.texts}>
+            <Text variant="label" numberOfLines={1}>
+              {profile.name}
+            </Text>
+            <Text variant="metadata" color="textTertiary" numberOfLines={1}>
+              {status}
+            </Text>
+          </View>
+        </Pressable>
+      )}
+    </Menu>
+  );
+}
+
+export function RecentStrip({ profiles }: { profiles: ConnectionProfile[] }): ReactElement {
+  return (
+    <View style={styles.strip}>
+      <SectionHeader title="Recent" style={styles.header} />
+      <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.cards}>
+        {profiles.map((profile) => (
+          <RecentCard key={profile.id} profile={profile} />
+        ))}
+      </ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { paddingBottom: 20 },
+  header: { paddingHorizontal: spacing.gutter },
+  cards: { gap: 10, paddingHorizontal: spacing.gutter },
+  card: {
+    width: 112,
+    gap: spacing.small,
+    padding: spacing.gap,
+    borderRadius: radii.group,
+    borderCurve: 'continuous',
+    backgroundColor: colors.surface,
+  },
+  wideCard: { width: 200 },
+  texts: { alignSelf: 'stretch' },
+  pressed: { opacity: PRESSED_OPACITY },
+  disabled: { opacity: DISABLED_OPACITY },
+});
