@@ -1,7 +1,8 @@
+// The names of the drawables that plugins/withAndroidDrawables.ts generates.
 import type { IconName } from '@/constants/icons';
 
-/** The drawables that plugins/withAndroidDrawables.ts generates. */
 export const NOTIFICATION_DRAWABLE = 'notification_icon';
+export const MENU_BACKGROUND_DRAWABLE = 'context_menu_background';
 
 /** A resource name allows no capital letter. */
 export function getMenuDrawable(icon: IconName): string {
