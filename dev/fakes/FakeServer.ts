@@ -35,6 +35,8 @@ export class FakeServer {
   /** If set, the server asks for this code after the password or key. */
   oneTimeCode: string | null = null;
   banner: string | null = null;
+  /** If false, the account has only SFTP. */
+  hasShell = true;
   /** The output of shell commands beyond the built-in ones, by command line. */
   commandOutputs: Record<string, string> = {};
   /** Every byte that a shell received, as text. */

@@ -1,7 +1,7 @@
 import type { ConnError } from '../../src/lib/errors';
 import { FileError, type FileErrorReason, type FileOperation } from '../../src/lib/files/FileError';
 import { joinPath } from '../../src/lib/files/paths';
-import { createConnectionLostError, formatDetail } from '../../src/lib/ssh/connectionErrors';
+import { createConnectionLostError, createConnError, formatDetail } from '../../src/lib/ssh/connectionErrors';
 import type {
   ConnectOptions,
   HostKey,
@@ -54,6 +54,14 @@ export class FakeSshTransport extends MemoryFileSystem implements SshTransport, 
 
   async openShell(cols: number, rows: number, listener: ShellListener): Promise<Shell> {
     await this.waitForRoundTrip();
+    if (!this.server.hasShell) {
+      throw createConnError(
+        'PROTOCOL',
+        'The server does not allow a terminal for this account',
+        this.endpoint,
+        'Unable to open shell',
+      );
+    }
     const shell = new FakeShell(this.server, this.endpoint.host.replace(/\..*/, ''), listener);
     shell.resize(cols, rows);
     this.shells.push(shell);

@@ -1,0 +1,28 @@
+import type { IconName } from '@/constants/icons';
+import { useStores } from '@/hooks/useApp';
+import { canPause, canResume, canRetry, isFinished, type Transfer } from '@/lib/transfers/Transfer';
+
+import type { WaitReason } from './useWaitReason';
+
+export interface TransferAction {
+  label: 'Connect' | 'Resume' | 'Pause' | 'Retry' | 'Cancel' | 'Clear';
+  icon: IconName;
+  onPress: () => void;
+}
+
+/** Returns the commands that fit the status of `transfer`, the main one first. */
+export function useTransferActions(transfer: Transfer, waitReason: WaitReason | null): TransferAction[] {
+  const { resume, pause, retry, cancel, clear } = useStores().transfers.getState();
+  const { id } = transfer;
+  const isDisconnected = waitReason === 'disconnected';
+  const actions: (TransferAction | false)[] = [
+    isDisconnected && { label: 'Connect', icon: 'quickConnect', onPress: () => resume(id) },
+    canResume(transfer) && { label: 'Resume', icon: 'play', onPress: () => resume(id) },
+    canPause(transfer) && !isDisconnected && { label: 'Pause', icon: 'pause', onPress: () => pause(id) },
+    canRetry(transfer) && { label: 'Retry', icon: 'refresh', onPress: () => retry(id) },
+    isFinished(transfer)
+      ? { label: 'Clear', icon: 'delete', onPress: () => clear(id) }
+      : { label: 'Cancel', icon: 'close', onPress: () => cancel(id) },
+  ];
+  return actions.filter((action) => action !== false);
+}
