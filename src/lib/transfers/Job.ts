@@ -25,6 +25,7 @@ export interface Run {
 /** A transfer with the state that only the queue needs. */
 export class Job {
   run: Run | null = null;
+  hasRun = false;
   /** The answer that the user applied to all conflicts of the batch. */
   conflictResolution: ConflictResolution | null = null;
   private stored: StoredTransfer | null = null;

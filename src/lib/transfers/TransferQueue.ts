@@ -2,6 +2,7 @@ import pLimit from 'p-limit';
 
 import { toConnError, type ConnError } from '../errors';
 import type { FileSystem } from '../files/FileSystem';
+import { IncompleteFileError } from '../files/overwriteInPlace';
 import { ConflictQuestions } from './ConflictQuestions';
 import { createTransfers, type TransferOrigin, type TransferRequest } from './createTransfers';
 import { haveSameDestination } from './haveSameDestination';
@@ -277,7 +278,7 @@ export class TransferQueue {
       source: isUpload ? localFileSystem : fileSystem,
       destination: isUpload ? fileSystem : localFileSystem,
       journal,
-      isResumed: journal.hasStarted(),
+      isResumed: job.hasRun || journal.hasStarted(),
       report,
       signal,
       limitOpenFiles: this.limitOpenFiles,
@@ -295,12 +296,13 @@ export class TransferQueue {
   private finishRun(job: Job, { connection, report }: Run, error: ConnError | null): void {
     job.readProgress();
     job.run = null;
+    job.hasRun = true;
     this.activeJobs.delete(job);
     if (report && !error) {
       // A pause or a cancel can arrive after the last file is in place.
       job.setStatus('completed');
       this.discardPartialFiles(job);
-    } else if (error && job.transfer.status === 'running') {
+    } else if (error && (job.transfer.status === 'running' || error instanceof IncompleteFileError)) {
       job.setStatus('failed', error);
     }
     const { transfer } = job;

@@ -27,7 +27,8 @@ export async function isEarlierCopy(
   destination: FileEntry,
 ): Promise<boolean> {
   if (!context.isResumed || destination.kind !== 'file' || destination.size !== source.size) return false;
-  if (context.getConflictPolicy() === 'overwrite') return false;
+  const policy = context.getConflictPolicy();
+  if (policy === 'overwrite' || policy === 'skip') return false;
   const sourceContent = createFileContent(context.source, source.path, source.size);
   const destinationContent = createFileContent(context.destination, destination.path, destination.size);
   try {

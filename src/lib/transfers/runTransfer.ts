@@ -2,6 +2,7 @@ import { runPool } from '../concurrency/runPool';
 import { ConnError } from '../errors';
 import { isEntryError } from '../files/entryLookup';
 import type { FileEntry } from '../files/FileSystem';
+import { IncompleteFileError } from '../files/overwriteInPlace';
 import { getBaseName } from '../files/paths';
 import { formatCount } from '../text/format';
 import { DestinationTree } from './DestinationTree';
@@ -140,6 +141,9 @@ class PlanCopy {
   }
 
   private handleError(item: PlanItem, error: unknown): void {
+    if (error instanceof IncompleteFileError) {
+      this.context.report.addNote({ type: 'failed', path: item.path, message: error.detail });
+    }
     if (!isEntryError(error)) throw error;
     if (this.reportedErrors.has(error)) return;
     this.reportedErrors.add(error);
