@@ -8,6 +8,7 @@ import type { Services } from '@/services/Services';
 import { connectToBridge } from './bridge/connectToBridge';
 import { addDemoRecords } from './demo/addDemoRecords';
 import { addDemoServers, isDemoHost } from './demo/addDemoServers';
+import { addDemoTransfers } from './demo/addDemoTransfers';
 import { addLocalFiles } from './demo/demoFiles';
 import { FakeDevice } from './fakes/FakeDevice';
 import { addPageStyle } from './standIns/addPageStyle';
@@ -34,6 +35,10 @@ async function createPreviewServices(device: FakeDevice): Promise<Services> {
   if (!hasOption('fresh')) {
     addLocalFiles(localFileSystem.tree);
     await addDemoRecords(device, bridge.keyOperations, hasOption('many'));
+    await addDemoTransfers(device, {
+      hasPausedTransfers: hasOption('paused'),
+      hasManyItems: hasOption('many'),
+    });
   }
   if (hasOption('corruptStorage')) keyValueStore.items.set(profileTable.key, '{"version":1,"da');
   keyValueStore.isRefusingWrites = hasOption('writesFail');

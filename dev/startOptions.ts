@@ -1,3 +1,3 @@
 /** The flags of the preview's URL query, as in `/?fresh&offline`. docs/development.md describes them. */
 export type StartOption =
-  'fresh' | 'offline' | 'many' | 'insets' | 'writesFail' | 'secretsFail' | 'corruptStorage';
+  'fresh' | 'offline' | 'many' | 'paused' | 'insets' | 'writesFail' | 'secretsFail' | 'corruptStorage';

@@ -103,5 +103,6 @@ export function addNumberedFiles(
 export function addLocalFiles(tree: MemoryTree): void {
   addEntries(tree, DEPLOY_PATH, DEPLOY_ENTRIES);
   addNumberedFiles(tree, 1_204, (fileNumber) => `${DEPLOY_PATH}/site-build/assets/chunk-${fileNumber}.js`);
+  tree.addFile('/documents/access.log', { size: 88_000_000 });
   tree.addFile('/documents/notes.md', '# Notes\n\nThe maintenance window is Sunday, 02:00 UTC.\n');
 }
