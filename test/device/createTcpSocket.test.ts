@@ -15,7 +15,7 @@ import { listenOnLoopback, LOOPBACK_HOST } from '../support/servers/listenOnLoop
 
 jest.mock('react-native-tcp-socket', () => {
   // The library reads its native module at import. `beforeEach` replaces it.
-  require('react-native').NativeModules.TcpSockets = { addListener() {}, removeListeners() {} };
+  jest.requireActual('react-native').NativeModules.TcpSockets = { addListener() {}, removeListeners() {} };
   return jest.requireActual('react-native-tcp-socket');
 });
 

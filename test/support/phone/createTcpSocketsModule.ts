@@ -4,7 +4,7 @@ export type PhonePlatform = 'android' | 'ios';
 export type EmitNativeEvent = (name: string, event: { id: number } & Record<string, unknown>) => void;
 
 /** The size of the read buffer in TcpSocketClient.java. */
-const ANDROID_READ_BYTES = 16384;
+const ANDROID_READ_BYTES = 65536;
 
 function getNativeMessage(platform: PhonePlatform, code: string | undefined, port: number): string {
   if (code === 'ECONNRESET') return platform === 'ios' ? 'Connection reset by peer' : 'Connection reset';
