@@ -55,24 +55,30 @@ function requestNotificationPermission(): void {
 export function createBackgroundTask(): BackgroundTask {
   let status: BackgroundStatus | null = null;
   let isRunning = false;
+  /** A start that timed out may still have taken effect, so it is stopped too. */
+  let hasRequestedStart = false;
   let hasRequestedPermission = false;
   let hasPendingChange = false;
   let isApplyingChanges = false;
 
-  async function applyStatus(): Promise<void> {
+  async function ensureStarted(): Promise<void> {
     // Neither platform lets an app start the task from the background.
-    if (status && !isRunning && AppState.currentState !== 'background') {
-      isRunning = await startService();
-      if (isRunning && status && !hasRequestedPermission) {
-        hasRequestedPermission = true;
-        requestNotificationPermission();
-      }
+    if (isRunning || AppState.currentState === 'background') return;
+    hasRequestedStart = true;
+    isRunning = await startService();
+    if (isRunning && status && !hasRequestedPermission) {
+      hasRequestedPermission = true;
+      requestNotificationPermission();
     }
-    if (!isRunning) return;
-    if (status) {
+  }
+
+  async function applyStatus(): Promise<void> {
+    if (status) await ensureStarted();
+    if (status && isRunning) {
       await showStatus(status);
       await new Promise((resolve) => setTimeout(resolve, UPDATE_INTERVAL_MS));
-    } else {
+    } else if (!status && hasRequestedStart) {
+      hasRequestedStart = false;
       isRunning = false;
       await BackgroundService.stop();
     }

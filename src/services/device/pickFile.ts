@@ -1,6 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
+import { Platform } from 'react-native';
 
-import { isDocumentUri, type NativeLocation } from '@/lib/files/local/DirectoryAccess';
+import type { NativeLocation } from '@/lib/files/local/DirectoryAccess';
 import { getErrorDetail } from '@/lib/files/local/nativeErrors';
 import { formatBytes } from '@/lib/text/format';
 import type { PickedFile } from '@/services/Services';
@@ -23,7 +24,7 @@ export async function pickFile(maxBytes: number): Promise<PickedFile | null> {
   if (!asset) return null;
 
   // Android returns the original document. iOS always returns the file URL of a temporary copy.
-  const isCopy = !isDocumentUri(asset.uri);
+  const isCopy = Platform.OS === 'ios';
   const location = isCopy ? decodeURIComponent(asset.uri.replace(/^file:\/\//, '')) : asset.uri;
   try {
     // A provider may omit the size, so the read is bounded too.

@@ -52,7 +52,7 @@ export function createPathOperations(checkAccess: (entryPath: string) => void): 
   return {
     listDirectory: guardAccess(listEntries),
     statEntry: guardAccess(async (entryPath) => describeEntry(entryPath, await fs.lstat(entryPath))),
-    resolvePath: guardAccess(async (entryPath) => ({ path: await fs.realpath(entryPath) })),
+    resolvePath: guardAccess((entryPath) => fs.realpath(entryPath)),
     createDirectory: guardAccess((entryPath) => fs.mkdir(entryPath)),
     renameEntry: guardAccess(async (sourcePath, destinationPath: string, canReplace: boolean) => {
       if (!canReplace && lstatSync(destinationPath, { throwIfNoEntry: false })) {

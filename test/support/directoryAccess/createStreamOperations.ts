@@ -92,6 +92,9 @@ export function createStreamOperations(
     writeChunk: (handle, bytes) =>
       runExclusively(handle, async (openFile) => {
         checkAccess(openFile.location);
+        if (bytes.constructor.name !== 'Uint8Array') {
+          throw new TypeError(`Expo cannot convert a ${bytes.constructor.name} to a byte array`);
+        }
         const length = Math.min(bytes.length, conditions.writableBytes);
         conditions.writableBytes -= length;
         for (let offset = 0; offset < length;) {

@@ -42,6 +42,14 @@ describe('reading', () => {
     expect(fixture.native.getOpenFileCount()).toBe(0);
   });
 
+  it('rejects a read after close', async () => {
+    fixture.addFile('a.txt', 'unread');
+    const stream = await fixture.fileSystem.readStream('/root/a.txt');
+    await stream.close();
+
+    await expect(stream.read()).rejects.toMatchObject({ name: 'CancelledError' });
+  });
+
   it('reports a failed read-ahead, and not the end of file', async () => {
     fixture.addFile('a.bin', new Uint8Array(2 * READ_CHUNK_BYTES));
     const stream = await fixture.fileSystem.readStream('/root/a.bin');

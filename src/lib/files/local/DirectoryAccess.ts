@@ -37,8 +37,7 @@ export interface PathOperations {
   listDirectory(path: string): Promise<NativeEntry[]>;
   /** Does not follow a symlink. */
   statEntry(path: string): Promise<NativeEntry>;
-  /** The result is an object, because Expo on Android corrupts emoji in a bare string result. */
-  resolvePath(path: string): Promise<{ path: string }>;
+  resolvePath(path: string): Promise<string>;
   createDirectory(path: string): Promise<void>;
   /** Replaces the destination atomically if `canReplace`, and otherwise fails with EEXIST. */
   renameEntry(sourcePath: string, destinationPath: string, canReplace: boolean): Promise<void>;
@@ -66,6 +65,7 @@ export interface StreamOperations {
   openFile(location: NativeLocation, mode: OpenMode, offset: number): Promise<number>;
   /** Resolves with fewer than `length` bytes only at the end of file. */
   readChunk(handle: number, length: number): Promise<Uint8Array>;
+  /** `bytes` must not be a subclass such as Buffer: Expo identifies a typed array by its constructor's name. */
   writeChunk(handle: number, bytes: Uint8Array): Promise<void>;
   /** Flushes a written file to storage. The handle is released even if this fails. */
   closeFile(handle: number): Promise<void>;

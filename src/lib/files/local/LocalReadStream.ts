@@ -1,3 +1,4 @@
+import { CancelledError } from '../../errors';
 import type { ReadStream } from '../FileSystem';
 
 export const READ_CHUNK_BYTES = 1024 * 1024;
@@ -22,7 +23,9 @@ export class LocalReadStream implements ReadStream {
   }
 
   async read(): Promise<Uint8Array | null> {
-    if (!this.nextChunk || this.closing) return null;
+    // A null result would pass for the end of file.
+    if (this.closing) throw new CancelledError();
+    if (!this.nextChunk) return null;
     const chunk = await this.nextChunk;
     this.nextChunk = null;
     if (chunk.length === this.requestedLength && !this.closing) this.requestChunk(READ_CHUNK_BYTES);

@@ -11,8 +11,8 @@ export interface WritableFile {
   close(): Promise<void>;
 }
 
+/** Copies a single chunk too, because it may be a Buffer, which the native module refuses. */
 function concatenateChunks(chunks: Uint8Array[], length: number): Uint8Array {
-  if (chunks.length === 1 && chunks[0]) return chunks[0];
   const bytes = new Uint8Array(length);
   let offset = 0;
   for (const chunk of chunks) {

@@ -19,7 +19,7 @@ export function createPathVolume(native: PathOperations & StreamOperations, root
     listDirectory: (segments) => native.listDirectory(getPath(segments)),
     statEntry: (segments) => native.statEntry(getPath(segments)),
     async resolveSegments(segments) {
-      const { path } = await native.resolvePath(getPath(segments));
+      const path = await native.resolvePath(getPath(segments));
       if (!isWithinPath(path, root.location)) {
         throw createCodedError('EACCES', 'The link points outside the authorised folder');
       }
