@@ -13,5 +13,6 @@ export function launchChromium(): Promise<Browser> {
   );
   const executablePath = process.env.CHROMIUM_PATH ?? candidatePaths.find(existsSync);
   if (!executablePath) throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH.');
-  return chromium.launch({ executablePath });
+  // In a process of its own, the terminal's iframe would ignore deviceScaleFactor.
+  return chromium.launch({ executablePath, args: ['--disable-site-isolation-trials'] });
 }

@@ -1,7 +1,7 @@
 import { joinPath } from '../../src/lib/files/paths';
 import type { Shell, ShellEnd, ShellListener } from '../../src/lib/ssh/SshTransport';
 import type { FakeServer } from './FakeServer';
-import type { TreeNode } from './MemoryTree';
+import type { DirectoryNode, TreeNode } from './MemoryTree';
 
 const CONTROL_C = '\x03';
 const CONTROL_D = '\x04';
@@ -21,6 +21,20 @@ function colorName(name: string, node: TreeNode): string {
   return node.mode & 0o100 ? colorText(name, 'green') : name;
 }
 
+/** Returns the visible names, in lines of at most `maxLineLength` characters. */
+function formatListing(directory: DirectoryNode, maxLineLength: number): string {
+  let listing = '';
+  let lineLength = 0;
+  for (const [name, node] of directory.children) {
+    if (name.startsWith('.')) continue;
+    const isSameLine = lineLength > 0 && lineLength + 2 + name.length <= maxLineLength;
+    if (lineLength > 0) listing += isSameLine ? '  ' : '\n';
+    lineLength = name.length + (isSameLine ? lineLength + 2 : 0);
+    listing += colorName(name, node);
+  }
+  return `${listing}\n`;
+}
+
 /** A shell on a PTY: it echoes its input and runs cat, cd, clear, echo, exit, ls, pwd, `stty size` and whoami. */
 export class FakeShell implements Shell {
   private readonly decoder = new TextDecoder();
@@ -28,7 +42,7 @@ export class FakeShell implements Shell {
   private readonly hostName: string;
   private readonly listener: ShellListener;
   private workingPath: string;
-  private size = '';
+  private size = { cols: 80, rows: 24 };
   private line: string[] = [];
   private pendingOutput = '';
   private pendingEnd: ShellEnd | null = null;
@@ -52,7 +66,7 @@ export class FakeShell implements Shell {
   }
 
   resize(cols: number, rows: number): void {
-    this.size = `${rows} ${cols}`;
+    this.size = { cols, rows };
   }
 
   pause(): void {
@@ -108,7 +122,7 @@ export class FakeShell implements Shell {
       case 'whoami':
         return `${this.server.tree.user.name}\n`;
       case 'stty':
-        return `${this.size}\n`;
+        return `${this.size.rows} ${this.size.cols}\n`;
       case 'clear':
         return '\x1b[H\x1b[2J';
       case 'exit':
@@ -132,10 +146,7 @@ export class FakeShell implements Shell {
       this.workingPath = location.path;
       return '';
     }
-    if (command === 'ls' && node?.kind === 'dir') {
-      const visibleEntries = [...node.children].filter(([name]) => !name.startsWith('.'));
-      return `${visibleEntries.map(([name, child]) => colorName(name, child)).join('  ')}\n`;
-    }
+    if (command === 'ls' && node?.kind === 'dir') return formatListing(node, this.size.cols);
     if (command === 'cat' && node?.kind === 'file') {
       return new TextDecoder().decode(node.content.read(0, MAX_CAT_BYTES));
     }

@@ -1,3 +1,4 @@
+import { raceAbort } from '../../src/lib/concurrency/raceAbort';
 import type { ConnError } from '../../src/lib/errors';
 import { FileError, type FileErrorReason, type FileOperation } from '../../src/lib/files/FileError';
 import { joinPath } from '../../src/lib/files/paths';
@@ -16,7 +17,7 @@ import type { FakeConnection, FakeServer } from './FakeServer';
 import { FakeShell } from './FakeShell';
 import { logInToFakeServer } from './logInToFakeServer';
 import { MemoryFileSystem, type ChunkRequest } from './MemoryFileSystem';
-import { raceWithSignal, waitForDelay } from './timing';
+import { waitForDelay } from './waitForDelay';
 
 const SFTP_STATUS_TEXTS: Partial<Record<FileErrorReason, string>> = {
   notFound: 'No such file',
@@ -46,7 +47,7 @@ export class FakeSshTransport extends MemoryFileSystem implements SshTransport, 
   ): Promise<ServerInfo> {
     this.endpoint = profile;
     const login = this.logIn(this.server, profile, onHostKey, options);
-    const hostKey = await raceWithSignal(this.raceWithDisconnect(login), options.signal);
+    const hostKey = await raceAbort(this.raceWithDisconnect(login), options.signal);
     this.onConnectionLost = options.onConnectionLost;
     this.server.connections.add(this);
     return { software: 'OpenSSH_9.6p1', hostKey };
@@ -99,7 +100,7 @@ export class FakeSshTransport extends MemoryFileSystem implements SshTransport, 
     byteCount,
     signal,
   }: ChunkRequest): Promise<void> {
-    await raceWithSignal(this.raceWithDisconnect(this.server.waitWhileHeld(path, offset)), signal);
+    await raceAbort(this.raceWithDisconnect(this.server.waitWhileHeld(path, offset)), signal);
     if (this.server.dropOffset !== null && offset >= this.server.dropOffset) {
       this.server.dropOffset = null;
       this.dropConnection();
@@ -132,7 +133,7 @@ export class FakeSshTransport extends MemoryFileSystem implements SshTransport, 
   /** Settles as `promise` does, or rejects with NETWORK_LOST as soon as the connection ends. */
   private async raceWithDisconnect<Result>(promise: Promise<Result>): Promise<Result> {
     try {
-      return await raceWithSignal(promise, this.lifetime.signal);
+      return await raceAbort(promise, this.lifetime.signal);
     } catch (error) {
       throw this.lifetime.signal.aborted ? this.createLostError() : error;
     }

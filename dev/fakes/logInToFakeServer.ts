@@ -9,7 +9,7 @@ import type {
   SshProfile,
 } from '../../src/lib/ssh/SshTransport';
 import { CHANGED_HOST_KEY, type FakeServer } from './FakeServer';
-import { waitForDelay } from './timing';
+import { waitForDelay } from './waitForDelay';
 
 const SOCKET_ERROR_CODES = { DNS: 'ENOTFOUND', REFUSED: 'ECONNREFUSED', TIMEOUT: 'ETIMEDOUT' };
 

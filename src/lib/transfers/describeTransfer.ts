@@ -45,7 +45,7 @@ export function formatSpeed(bytesPerSecond: number): string {
 /** Returns "9 s left", "4 min left" or "1 h 20 min left", or null while there is no estimate. */
 export function formatTimeLeft(transfer: Transfer): string | null {
   const secondCount = getRemainingSeconds(transfer);
-  if (secondCount === null) return null;
+  if (!secondCount) return null;
   if (secondCount < 60) return `${secondCount} s left`;
   const minuteCount = Math.round(secondCount / 60);
   if (minuteCount < 60) return `${minuteCount} min left`;

@@ -7,7 +7,7 @@ import { type ColorName, spacing } from '@/constants/theme';
 import { formatProgress, formatSpeed, formatTransferName } from '@/lib/transfers/describeTransfer';
 import { getPercent, type Transfer } from '@/lib/transfers/Transfer';
 
-/** The progress bar, with the percent, bytes and speed under it. */
+/** The progress bar with its percent, bytes and speed. Before the start and after the end, they share one line. */
 export function TransferProgress({
   transfer,
   color,
@@ -15,20 +15,28 @@ export function TransferProgress({
   transfer: Transfer;
   color: ColorName;
 }): ReactElement {
+  const { status, doneBytes, speedBps } = transfer;
+  const isCompact =
+    status === 'completed' || status === 'cancelled' || (status !== 'running' && doneBytes === 0);
+  const bar = (
+    <ProgressBar
+      accessibilityLabel={`Progress of ${formatTransferName(transfer)}`}
+      percent={getPercent(transfer)}
+      color={color}
+    />
+  );
+
   return (
     <View style={styles.progress}>
-      <ProgressBar
-        accessibilityLabel={`Progress of ${formatTransferName(transfer)}`}
-        percent={getPercent(transfer)}
-        color={color}
-      />
+      {!isCompact && bar}
       <View style={styles.figures}>
         <Text variant="metadata" color="textSecondary" isTabular style={styles.amounts}>
           {formatProgress(transfer)}
         </Text>
-        {transfer.status === 'running' && (
+        {isCompact && <View style={styles.compactBar}>{bar}</View>}
+        {status === 'running' && (
           <Text variant="metadata" color="textSecondary" isTabular>
-            {formatSpeed(transfer.speedBps)}
+            {formatSpeed(speedBps)}
           </Text>
         )}
       </View>
@@ -40,4 +48,5 @@ const styles = StyleSheet.create({
   progress: { gap: 6 },
   figures: { flexDirection: 'row', gap: spacing.small },
   amounts: { flex: 1 },
+  compactBar: { width: 64, justifyContent: 'center' },
 });

@@ -42,7 +42,7 @@ function RowAction({ action, name }: { action: TransferAction; name: string }): 
 
 function RowContent({ transfer, onOpen }: { transfer: Transfer; onOpen: () => void }): ReactElement {
   const waitReason = useWaitReason(transfer);
-  const actions = useTransferActions(transfer, waitReason).filter(({ label }) => label !== 'Clear');
+  const actions = useTransferActions(transfer, waitReason).filter((action) => !action.isRare);
   const { color, statusText, statusColor } = getTransferAppearance(transfer, waitReason);
   const direction = DIRECTION_STYLES[transfer.direction];
   const name = formatTransferName(transfer);

@@ -7,6 +7,8 @@ import type { WaitReason } from './useWaitReason';
 export interface TransferAction {
   label: 'Connect' | 'Resume' | 'Pause' | 'Retry' | 'Cancel' | 'Clear';
   icon: IconName;
+  /** Offered in the details only, which leaves the row's width to the name. */
+  isRare?: boolean;
   onPress: () => void;
 }
 
@@ -18,10 +20,16 @@ export function useTransferActions(transfer: Transfer, waitReason: WaitReason | 
   const actions: (TransferAction | false)[] = [
     isDisconnected && { label: 'Connect', icon: 'quickConnect', onPress: () => resume(id) },
     canResume(transfer) && { label: 'Resume', icon: 'play', onPress: () => resume(id) },
-    canPause(transfer) && !isDisconnected && { label: 'Pause', icon: 'pause', onPress: () => pause(id) },
+    canPause(transfer) &&
+      !isDisconnected && {
+        label: 'Pause',
+        icon: 'pause',
+        isRare: transfer.status === 'queued',
+        onPress: () => pause(id),
+      },
     canRetry(transfer) && { label: 'Retry', icon: 'refresh', onPress: () => retry(id) },
     isFinished(transfer)
-      ? { label: 'Clear', icon: 'delete', onPress: () => clear(id) }
+      ? { label: 'Clear', icon: 'delete', isRare: true, onPress: () => clear(id) }
       : { label: 'Cancel', icon: 'close', onPress: () => cancel(id) },
   ];
   return actions.filter((action) => action !== false);
