@@ -37,7 +37,7 @@ export const icons = {
   key: { symbol: 'key', material: 'key-outline' },
   keyAdd: { symbol: 'key.fill', material: 'key-plus' },
   keyRejected: { symbol: 'key.slash', material: 'key-remove' },
-  password: { symbol: 'ellipsis.rectangle', material: 'form-textbox-password' },
+  password: { symbol: 'ellipsis.rectangle', material: 'dialpad' },
   lock: { symbol: 'lock', material: 'lock-outline' },
   shield: { symbol: 'checkmark.shield', material: 'shield-check-outline' },
   shieldAlert: { symbol: 'exclamationmark.shield.fill', material: 'shield-alert' },

@@ -86,3 +86,6 @@ export const MAX_CHROME_FONT_SCALE = 1.3;
 export const PRESSED_OPACITY = 0.6;
 
 export const DISABLED_OPACITY = 0.4;
+
+/** Shorter than the 400 ms after which Android opens a context menu, so the release is not also a press. */
+export const LONG_PRESS_DELAY_MS = 350;

@@ -1,6 +1,7 @@
 import { type BottomTabNavigationOptions, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon } from '@/components/ui/Icon';
 import type { IconName } from '@/constants/icons';
@@ -14,6 +15,7 @@ import type { TabParams } from './routes';
 
 const Tab = createBottomTabNavigator<TabParams>();
 const MAX_BADGE_COUNT = 99;
+const TAB_BAR_HEIGHT = 54;
 
 function createTabOptions(label: string, icon: IconName, focusedIcon: IconName): BottomTabNavigationOptions {
   return {
@@ -25,6 +27,7 @@ function createTabOptions(label: string, icon: IconName, focusedIcon: IconName):
 }
 
 export function TabNavigator(): ReactElement {
+  const { bottom: bottomInset } = useSafeAreaInsets();
   const transferCount = useUnfinishedTransferCount();
   const transfersLabel = transferCount === 0 ? 'Transfers' : `Transfers, ${transferCount} unfinished`;
   const badge = transferCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : transferCount || undefined;
@@ -35,7 +38,7 @@ export function TabNavigator(): ReactElement {
         headerShown: false,
         tabBarActiveTintColor: colors.accent,
         tabBarInactiveTintColor: colors.textTertiary,
-        tabBarStyle: styles.bar,
+        tabBarStyle: [styles.bar, { height: TAB_BAR_HEIGHT + bottomInset }],
         tabBarLabelStyle: styles.label,
         tabBarBadgeStyle: styles.badge,
       }}
@@ -61,6 +64,6 @@ export function TabNavigator(): ReactElement {
 
 const styles = StyleSheet.create({
   bar: { backgroundColor: colors.tabBar, borderTopColor: colors.separator },
-  label: { fontFamily: fonts.medium },
+  label: { fontFamily: fonts.medium, fontSize: 11, lineHeight: 15 },
   badge: { backgroundColor: colors.accent, color: colors.onAccent, fontFamily: fonts.semibold, fontSize: 11 },
 });

@@ -23,6 +23,8 @@ const VARIANTS = {
   plainDanger: { fill: 'transparent', content: 'danger' },
 } satisfies Record<string, { fill: string; content: ColorName }>;
 
+const DISABLED_PRIMARY = { fill: colors.surfaceSelected, content: 'textPrimary' } as const;
+
 export interface ButtonProps {
   label: string;
   /** Replaces `label` for screen readers, where that needs context: "Resume dump.sql". */
@@ -49,7 +51,8 @@ export function Button({
   isBusy = false,
   style,
 }: ButtonProps): ReactElement {
-  const { fill, content } = VARIANTS[variant];
+  // Black text on a dimmed accent fill would be hard to read.
+  const { fill, content } = isDisabled && variant === 'primary' ? DISABLED_PRIMARY : VARIANTS[variant];
   const isSmall = size === 'small';
 
   return (

@@ -16,6 +16,8 @@ export function DialogView({
   respond,
 }: Dialog): ReactElement {
   const cancel = (): void => respond(null);
+  const cancelButton = <Button label={cancelLabel} variant="plain" size="small" onPress={cancel} />;
+  const isStacked = choices.length > 1;
 
   return (
     <Modal
@@ -38,8 +40,8 @@ export function DialogView({
               </Text>
             )}
           </ScrollView>
-          <View style={[styles.buttons, choices.length > 1 && styles.stackedButtons]}>
-            <Button label={cancelLabel} variant="plain" size="small" onPress={cancel} />
+          <View style={[styles.buttons, isStacked && styles.stackedButtons]}>
+            {!isStacked && cancelButton}
             {choices.map(({ label, value, isDestructive }) => (
               <Button
                 key={value}
@@ -49,6 +51,7 @@ export function DialogView({
                 onPress={() => respond(value)}
               />
             ))}
+            {isStacked && cancelButton}
           </View>
         </View>
       </View>
@@ -79,5 +82,5 @@ const styles = StyleSheet.create({
     gap: spacing.small,
     padding: spacing.gutter,
   },
-  stackedButtons: { flexDirection: 'column-reverse', flexWrap: 'nowrap', alignItems: 'flex-end' },
+  stackedButtons: { flexDirection: 'column', flexWrap: 'nowrap', alignItems: 'flex-end' },
 });

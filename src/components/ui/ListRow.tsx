@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, type PressableProps, StyleSheet, View } from 'react-native';
 
-import { colors, DISABLED_OPACITY, sizes, spacing } from '@/constants/theme';
+import { colors, DISABLED_OPACITY, LONG_PRESS_DELAY_MS, sizes, spacing } from '@/constants/theme';
 
 interface ListRowProps extends Omit<PressableProps, 'children' | 'style'> {
   accessibilityLabel: string;
@@ -28,6 +28,7 @@ export function ListRow({
   return (
     <Pressable
       role="button"
+      delayLongPress={LONG_PRESS_DELAY_MS}
       {...pressableProps}
       style={({ pressed }) => [
         styles.row,

@@ -25,7 +25,7 @@ function parseDestination(destination: string): EndpointTexts {
   const username = isUrl && user ? decodeURIComponent(user) : user;
   const address = authority.slice(separatorIndex + 1);
   if (isIpv6Address(address)) return { username, host: `[${address}]` };
-  const [, host = address, port] = /^(\[.*\]|[^:]*):(.*)$/.exec(address) ?? [];
+  const [, host = address, port] = /^(\[.*\]|[^:[]*):(.*)$/.exec(address) ?? [];
   return { username, host, port };
 }
 

@@ -55,7 +55,7 @@ export function ConnectionsScreen(): ReactElement {
           icon="offline"
           color="warning"
           title="No network"
-          message="You can connect again when this device is back online."
+          message="Go online to connect to a server."
           style={styles.banner}
         />
       )}

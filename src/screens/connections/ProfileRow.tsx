@@ -38,7 +38,7 @@ export const ProfileRow = memo(function ProfileRow({ profile }: { profile: Profi
           leading={<ProfileAvatar name={name} isConnected={isConnected} backdrop="background" />}
           trailing={
             neededKey === undefined ? (
-              <Icon name={authMethod === 'password' ? 'password' : 'key'} size={18} color="textTertiary" />
+              <Icon name={authMethod === 'password' ? 'lock' : 'key'} size={18} color="textTertiary" />
             ) : (
               <Badge label="Key needed" color="warning" />
             )

@@ -4,7 +4,14 @@ import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { Menu } from '@/components/ui/Menu';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Text } from '@/components/ui/Text';
-import { colors, DISABLED_OPACITY, PRESSED_OPACITY, radii, spacing } from '@/constants/theme';
+import {
+  colors,
+  DISABLED_OPACITY,
+  LONG_PRESS_DELAY_MS,
+  PRESSED_OPACITY,
+  radii,
+  spacing,
+} from '@/constants/theme';
 import { useAppStore } from '@/hooks/useApp';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 import type { ConnectionProfile } from '@/lib/storage/records';
@@ -27,6 +34,7 @@ function RecentCard({ profile }: { profile: ConnectionProfile }): ReactElement {
           aria-label={`Recent: ${profile.name}, ${status}`}
           onPress={openWorkspace}
           onLongPress={onLongPress}
+          delayLongPress={LONG_PRESS_DELAY_MS}
           style={({ pressed }) => [
             styles.card,
             isLargeText && styles.wideCard,

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { useAppStore, useStores } from '@/hooks/useApp';
+import { useDisconnect } from '@/hooks/useDisconnect';
 import type { ProfileDraft } from '@/lib/storage/records';
 import type { MenuItem } from '@/services/Services';
 import { isConnecting } from '@/stores/sessions/sessionStore';
@@ -18,6 +19,7 @@ export function useProfileActions(profile: ProfileDraft): ProfileActions {
   const { id, name, neededKey } = profile;
   const navigation = useNavigation();
   const { dialogs, profiles, sessions, terminals, toasts } = useStores();
+  const disconnect = useDisconnect();
   const deleteProfile = useDeleteProfile();
   const isOnline = useAppStore('network', (state) => state.isOnline);
   const session = useAppStore('sessions', (state) => state.sessions[id]);
@@ -56,7 +58,7 @@ export function useProfileActions(profile: ProfileDraft): ProfileActions {
     sessionItems.push({
       label: 'Disconnect',
       icon: 'disconnect',
-      onSelect: () => sessions.getState().disconnect(id),
+      onSelect: () => disconnect(id),
     });
   }
 
