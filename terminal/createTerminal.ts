@@ -14,6 +14,8 @@ const THEME: ITheme = {
   selectionBackground: '#24507A',
   selectionInactiveBackground: '#24507A',
   scrollbarSliderBackground: '#FFFFFF59',
+  // xterm draws this line whenever the scrollbar has a custom width.
+  overviewRulerBorder: colors.background,
   black: colors.surface,
   red: colors.danger,
   green: colors.success,

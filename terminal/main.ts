@@ -30,21 +30,21 @@ function forwardEvents(terminal: Terminal): void {
   });
 }
 
-/** Keeps the terminal fitted to `container`. Returns the function that schedules another fit. */
+/** Keeps the terminal fitted to `container`. Returns a function that fits it at once. */
 function fitToContainer(terminal: Terminal, container: HTMLElement): () => void {
   const fitAddon = new FitAddon();
   terminal.loadAddon(fitAddon);
-  let timer: number | undefined;
-  const scheduleFit = (): void => {
-    clearTimeout(timer);
-    timer = window.setTimeout(() => {
-      if (container.clientHeight === 0) return;
-      fitAddon.fit();
-      postToApp({ type: 'resize', size: { cols: terminal.cols, rows: terminal.rows } });
-    }, RESIZE_DEBOUNCE_MS);
+  const fitTerminal = (): void => {
+    if (container.clientHeight === 0) return;
+    fitAddon.fit();
+    postToApp({ type: 'resize', size: { cols: terminal.cols, rows: terminal.rows } });
   };
-  new ResizeObserver(scheduleFit).observe(container);
-  return scheduleFit;
+  let timer: number | undefined;
+  new ResizeObserver(() => {
+    clearTimeout(timer);
+    timer = window.setTimeout(fitTerminal, RESIZE_DEBOUNCE_MS);
+  }).observe(container);
+  return fitTerminal;
 }
 
 /** Reports a tap as a click to a program that tracks the mouse, such as tmux or htop. */
@@ -76,7 +76,7 @@ async function startPage(): Promise<void> {
   const commandRunner = new CommandRunner(terminal);
   const keyboard = new Keyboard(terminal, (data) => commandRunner.recordUserInput(data));
   const inputField = new InputField(terminal, keyboard);
-  let scheduleFit: (() => void) | undefined;
+  let fitTerminal: (() => void) | undefined;
   forwardEvents(terminal);
   handlePointers(terminal, container, inputField);
 
@@ -85,8 +85,9 @@ async function startPage(): Promise<void> {
       case 'configure':
         terminal.options.fontSize = message.options.fontSize;
         terminal.options.screenReaderMode = message.options.isScreenReaderEnabled;
-        scheduleFit ??= fitToContainer(terminal, container);
-        return scheduleFit();
+        // No size is reported before the font size is known.
+        fitTerminal ??= fitToContainer(terminal, container);
+        return fitTerminal();
       case 'output':
         return terminal.write(decodeBase64(message.base64), () => postToApp({ type: 'outputProcessed' }));
       case 'restore':

@@ -38,11 +38,6 @@ main {
   padding: 4px 4px 2px 10px;
 }
 
-/* xterm draws an overview ruler whenever the scrollbar has a custom width. */
-.xterm-decoration-overview-ruler {
-  display: none;
-}
-
 /* It stays at the top and at 16px, so that iOS neither scrolls nor zooms the page to reveal it. */
 .input-field {
   position: fixed;

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { spacing } from '@/constants/theme';
@@ -38,9 +38,10 @@ interface KeyBarProps {
   setFocus: (isFocused: boolean) => void;
 }
 
-/** The keys that a phone's keyboard lacks. */
+/** The keys that a phone's keyboard lacks. In landscape, where the header may be hidden, it also toggles the keyboard. */
 export function KeyBar({ terminal: { controller, latchedModifiers }, setFocus }: KeyBarProps): ReactElement {
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  const { width, height } = useWindowDimensions();
 
   function sendKey(message: AppMessage): void {
     controller.postToPage(message);
@@ -49,29 +50,37 @@ export function KeyBar({ terminal: { controller, latchedModifiers }, setFocus }:
   }
 
   return (
-    <ScrollView
-      horizontal
-      keyboardShouldPersistTaps="always"
-      showsHorizontalScrollIndicator={false}
-      contentContainerStyle={styles.keys}
-    >
-      {KEYS.map(({ message, ...key }) => (
-        <KeyButton
-          key={key.accessibilityLabel}
-          {...key}
-          isLatched={message.type === 'toggleModifier' ? latchedModifiers[message.modifier] : undefined}
-          onPress={() => sendKey(message)}
-        />
-      ))}
-      <KeyButton
-        icon={isKeyboardVisible ? 'keyboardHide' : 'keyboard'}
-        accessibilityLabel={isKeyboardVisible ? 'Hide keyboard' : 'Show keyboard'}
-        onPress={() => setFocus(!isKeyboardVisible)}
-      />
-    </ScrollView>
+    <View style={styles.bar}>
+      <ScrollView
+        horizontal
+        keyboardShouldPersistTaps="always"
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.keys}
+      >
+        {KEYS.map(({ message, ...key }) => (
+          <KeyButton
+            key={key.accessibilityLabel}
+            {...key}
+            isLatched={message.type === 'toggleModifier' ? latchedModifiers[message.modifier] : undefined}
+            onPress={() => sendKey(message)}
+          />
+        ))}
+      </ScrollView>
+      {width > height && (
+        <View style={styles.keyboardToggle}>
+          <KeyButton
+            icon={isKeyboardVisible ? 'keyboardHide' : 'keyboard'}
+            accessibilityLabel={isKeyboardVisible ? 'Hide keyboard' : 'Show keyboard'}
+            onPress={() => setFocus(!isKeyboardVisible)}
+          />
+        </View>
+      )}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  bar: { flexDirection: 'row' },
   keys: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: spacing.tiny },
+  keyboardToggle: { paddingHorizontal: spacing.tiny },
 });

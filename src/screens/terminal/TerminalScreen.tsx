@@ -38,7 +38,8 @@ export function TerminalScreen({ terminal, isVisible }: TerminalScreenProps): Re
     isVisible && isRunning && openTool !== 'compose',
   );
   const { bottom: bottomInset } = useSafeAreaInsets();
-  const isWindowLow = useWindowDimensions().height < MIN_HEIGHT_FOR_HEADER;
+  const { width, height } = useWindowDimensions();
+  const isWindowLow = width > height && height < MIN_HEIGHT_FOR_HEADER;
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const closeTool = (): void => setOpenTool(null);
 
@@ -83,7 +84,7 @@ export function TerminalScreen({ terminal, isVisible }: TerminalScreenProps): Re
             <View style={styles.fill}>
               <TerminalView ref={viewRef} html={TERMINAL_PAGE_HTML} onMessage={handleMessage} />
             </View>
-            <View>{renderBar()}</View>
+            {renderBar()}
           </View>
           {!hasStarted && (
             <View style={styles.cover}>

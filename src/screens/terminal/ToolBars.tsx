@@ -1,14 +1,13 @@
-import Slider from '@react-native-community/slider';
 import { selectionAsync } from 'expo-haptics';
 import { type ReactElement, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { FontSizeSlider } from '@/components/FontSizeSlider';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
-import { colors, MAX_CHROME_FONT_SCALE, sizes, spacing } from '@/constants/theme';
+import { MAX_CHROME_FONT_SCALE, sizes, spacing } from '@/constants/theme';
 import { useAppStore } from '@/hooks/useApp';
-import { TERMINAL_FONT_SIZE_RANGE } from '@/lib/storage/records';
 import type { TerminalController } from '@/lib/terminal/TerminalController';
 
 import { KEY_BAR_HEIGHT } from './KeyButton';
@@ -41,7 +40,6 @@ export function SelectionBar({ controller }: { controller: TerminalController })
 /** Replaces the key bar, so that the terminal stays in view while its font size changes. */
 export function FontSizeBar({ onDone }: { onDone: () => void }): ReactElement {
   const fontSize = useAppStore('settings', (state) => state.settings.terminalFontSize);
-  const updateSettings = useAppStore('settings', (state) => state.updateSettings);
 
   return (
     <View style={styles.bar}>
@@ -54,18 +52,7 @@ export function FontSizeBar({ onDone }: { onDone: () => void }): ReactElement {
       >
         {fontSize} pt
       </Text>
-      <Slider
-        accessibilityLabel="Font size"
-        minimumValue={TERMINAL_FONT_SIZE_RANGE.min}
-        maximumValue={TERMINAL_FONT_SIZE_RANGE.max}
-        step={1}
-        value={fontSize}
-        onValueChange={(value) => updateSettings({ terminalFontSize: Math.round(value) })}
-        minimumTrackTintColor={colors.accent}
-        maximumTrackTintColor={colors.surfaceSelected}
-        thumbTintColor={colors.textPrimary}
-        style={styles.slider}
-      />
+      <FontSizeSlider style={styles.slider} />
       <Button label="Done" size="small" onPress={onDone} />
     </View>
   );
