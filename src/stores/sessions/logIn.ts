@@ -1,7 +1,14 @@
 import { CancelledError, type ConnError, throwIfAborted } from '@/lib/errors';
 import { resolveJumpChain } from '@/lib/profiles/jumpChain';
 import { findKnownHosts } from '@/lib/ssh/hostKeyPolicy';
-import type { ConnectStep, ServerInfo, SshProfile, SshTransport } from '@/lib/ssh/SshTransport';
+import type {
+  ConnectStep,
+  Credential,
+  CredentialRequest,
+  ServerInfo,
+  SshProfile,
+  SshTransport,
+} from '@/lib/ssh/SshTransport';
 import type { KnownHost, ProfileDraft, SshKey } from '@/lib/storage/records';
 
 import { CredentialProvider } from './CredentialProvider';
@@ -30,6 +37,7 @@ export interface Login {
   transport: SshTransport;
   serverInfo: ServerInfo;
   progress: LoginProgress;
+  isKeyAccepted: boolean;
   /** The key that the user chose for the server itself, if its profile names none. */
   chosenKey?: SshKey;
 }
@@ -64,6 +72,19 @@ export async function logIn(
     options.onProgress?.(progress);
   }
 
+  let isKeyAccepted = false;
+  async function getCredential(request: CredentialRequest): Promise<Credential> {
+    const isTarget = request.hop.id === target.id;
+    if (isTarget && options.password !== undefined && !request.isAdditionalFactor) {
+      return { type: 'password', password: options.password };
+    }
+    const credential = await credentials.getCredential(findHop(request.hop.id), request);
+    // A refused key fails the login, so a key that the server asked for was accepted if the login succeeds.
+    isKeyAccepted ||=
+      isTarget && credential.type === 'privateKey' && request.acceptedMethods.includes('publickey');
+    return credential;
+  }
+
   const transport = context.services.createTransport(sshProfile);
   try {
     const serverInfo = await transport.connect(
@@ -82,10 +103,7 @@ export async function logIn(
           hopStartedAt = Date.now();
           reportProgress({ step, jumpHostName: hop.id === target.id ? undefined : findHop(hop.id).name });
         },
-        getCredential: async (request) =>
-          options.password !== undefined && request.hop.id === target.id && !request.isAdditionalFactor
-            ? { type: 'password', password: options.password }
-            : credentials.getCredential(findHop(request.hop.id), request),
+        getCredential,
         answerChallenge: async ({ hop, ...challenge }) => {
           const answers = await context.prompts.getState().ask('challenge', hop, challenge, promptSignal);
           if (answers === null) throw new CancelledError();
@@ -95,7 +113,13 @@ export async function logIn(
     );
     throwIfAborted(options.signal);
     void credentials.rememberPasswords();
-    return { transport, serverInfo, progress, chosenKey: credentials.chosenKeys.get(target.id) };
+    return {
+      transport,
+      serverInfo,
+      progress,
+      isKeyAccepted,
+      chosenKey: credentials.chosenKeys.get(target.id),
+    };
   } catch (error) {
     transport.disconnect();
     throw error;

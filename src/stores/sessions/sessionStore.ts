@@ -43,6 +43,8 @@ export interface Session {
 export interface ConnectionTest {
   serverInfo: ServerInfo;
   connectDurationMs?: number;
+  /** False if the login succeeded without a key, for instance through keyboard-interactive alone. */
+  isKeyAccepted: boolean;
 }
 
 export interface SessionState {
@@ -124,9 +126,9 @@ export function createSessionStore(context: SessionContext): SessionStore {
 
     async testConnection(draft, options = {}): Promise<ConnectionTest> {
       if (!context.network.getState().isOnline) throw createOfflineError(draft);
-      const { transport, serverInfo, progress } = await logIn(context, draft, options);
+      const { transport, serverInfo, progress, isKeyAccepted } = await logIn(context, draft, options);
       transport.disconnect();
-      return { serverInfo, connectDurationMs: progress.connectDurationMs };
+      return { serverInfo, isKeyAccepted, connectDurationMs: progress.connectDurationMs };
     },
   }));
 
