@@ -1,11 +1,10 @@
+import type { SortKey } from '../storage/records';
 import { canEnterEntry } from './entryKinds';
 import type { FileEntry } from './FileSystem';
 import { BATCH_SIZE, createCheckpoint, sortInSlices, type Comparator } from './sortInSlices';
 
-export type SortField = 'name' | 'size' | 'date';
-
 export interface SortOrder {
-  field: SortField;
+  key: SortKey;
   isDescending: boolean;
 }
 
@@ -45,12 +44,12 @@ function compareNames(left: IndexedEntry, right: IndexedEntry): number {
   return left.entry.name < right.entry.name ? -1 : 1;
 }
 
-function createComparator({ field, isDescending }: SortOrder): Comparator<IndexedEntry> {
+function createComparator({ key, isDescending }: SortOrder): Comparator<IndexedEntry> {
   const sign = isDescending ? -1 : 1;
   return (left, right) => {
     if (left.isDirectory !== right.isDirectory) return left.isDirectory ? -1 : 1;
-    if (field === 'name') return sign * compareNames(left, right);
-    if (field === 'date') {
+    if (key === 'name') return sign * compareNames(left, right);
+    if (key === 'date') {
       return sign * (left.entry.modifiedAt - right.entry.modifiedAt) || compareNames(left, right);
     }
     // The size of a directory says nothing about its contents.
@@ -83,12 +82,12 @@ export function sortEntries(
 export function filterEntries(
   entries: IndexedEntry[],
   filterText: string,
-  isHiddenShown: boolean,
+  isShowingHidden: boolean,
 ): FileEntry[] {
   const query = foldText(filterText);
   const matches: FileEntry[] = [];
   for (const { entry, foldedName } of entries) {
-    if (!isHiddenShown && foldedName[0] === '.') continue;
+    if (!isShowingHidden && foldedName[0] === '.') continue;
     if (query === '' || foldedName.includes(query)) matches.push(entry);
   }
   return matches;

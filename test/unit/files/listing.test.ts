@@ -4,7 +4,7 @@ import { CancelledError } from '../../../src/lib/errors';
 import type { FileEntry } from '../../../src/lib/files/FileSystem';
 import { filterEntries, indexEntries, sortEntries, type SortOrder } from '../../../src/lib/files/listing';
 
-const BY_NAME: SortOrder = { field: 'name', isDescending: false };
+const BY_NAME: SortOrder = { key: 'name', isDescending: false };
 
 function createEntry(name: string, fields: Partial<FileEntry> = {}): FileEntry {
   return { name, path: `/${name}`, kind: 'file', size: 0, modifiedAt: 0, ...fields };
@@ -15,9 +15,9 @@ async function getSortedNames(entries: (string | FileEntry)[], order = BY_NAME) 
   return (await sortEntries(await indexEntries(fileEntries), order)).map(({ entry }) => entry.name);
 }
 
-async function getFilteredNames(names: string[], filterText: string, isHiddenShown = false) {
+async function getFilteredNames(names: string[], filterText: string, isShowingHidden = false) {
   const entries = await indexEntries(names.map((name) => createEntry(name)));
-  return filterEntries(entries, filterText, isHiddenShown).map((entry) => entry.name);
+  return filterEntries(entries, filterText, isShowingHidden).map((entry) => entry.name);
 }
 
 describe('sortEntries', () => {
@@ -42,7 +42,7 @@ describe('sortEntries', () => {
         createEntry('m', { kind: 'dir' }),
         createEntry('n', { kind: 'symlink', targetKind: 'dir' }),
       ];
-      expect(await getSortedNames(entries, { field: 'name', isDescending })).toEqual(
+      expect(await getSortedNames(entries, { key: 'name', isDescending })).toEqual(
         isDescending ? ['n', 'm', 'z', 'a'] : ['m', 'n', 'a', 'z'],
       );
     },
@@ -56,7 +56,7 @@ describe('sortEntries', () => {
       createEntry('dirB', { kind: 'dir', size: 8192 }),
       createEntry('dirA', { kind: 'dir', size: 4096 }),
     ];
-    expect(await getSortedNames(entries, { field: 'size', isDescending: true })).toEqual([
+    expect(await getSortedNames(entries, { key: 'size', isDescending: true })).toEqual([
       'dirA',
       'dirB',
       'large1',
@@ -67,7 +67,7 @@ describe('sortEntries', () => {
 
   it('orders by date', async () => {
     const entries = [createEntry('a', { modifiedAt: 2 }), createEntry('b', { modifiedAt: 1 })];
-    expect(await getSortedNames(entries, { field: 'date', isDescending: false })).toEqual(['b', 'a']);
+    expect(await getSortedNames(entries, { key: 'date', isDescending: false })).toEqual(['b', 'a']);
   });
 
   it('agrees with a numeric collator on ASCII names', async () => {

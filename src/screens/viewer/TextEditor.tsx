@@ -1,0 +1,176 @@
+import { usePreventRemove } from '@react-navigation/native';
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { useReanimatedKeyboardAnimation } from 'react-native-keyboard-controller';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+
+import { Banner } from '@/components/ui/Banner';
+import { Header } from '@/components/ui/Header';
+import { IconButton } from '@/components/ui/IconButton';
+import { Input } from '@/components/ui/Input';
+import { colors, spacing } from '@/constants/theme';
+import { useStores } from '@/hooks/useApp';
+import { useBottomInset } from '@/hooks/useBottomInset';
+import { useCopyText } from '@/hooks/useCopyText';
+import { type ConnError, toConnError } from '@/lib/errors';
+import {
+  decodeViewedText,
+  detectFileChange,
+  type TextFile,
+  type ViewedFile,
+} from '@/lib/files/loadViewedFile';
+import { getParentPath } from '@/lib/files/paths';
+import { saveFile } from '@/lib/files/saveFile';
+import { encodeTextDocument } from '@/lib/files/textDocument';
+import { escapeControlCharacters } from '@/lib/text/escapeControlCharacters';
+
+import { CODE_STYLE } from './TextLines';
+import type { FileLocation } from './useViewedFile';
+
+const DISCARD_REQUEST = {
+  title: 'Discard changes?',
+  message: 'The file stays as it was.',
+  confirmLabel: 'Discard',
+  cancelLabel: 'Keep editing',
+  isDestructive: true,
+};
+
+const CHANGE_WARNINGS = {
+  changed: {
+    title: 'The file has changed',
+    message:
+      'Something else changed it after you opened it. Saving replaces those changes with your version.',
+    confirmLabel: 'Overwrite',
+  },
+  deleted: {
+    title: 'The file is gone',
+    message: 'It was deleted or renamed after you opened it. Saving creates it again.',
+    confirmLabel: 'Save anyway',
+  },
+};
+
+interface TextEditorProps {
+  location: FileLocation;
+  name: string;
+  file: TextFile;
+  /** Shown under the header. */
+  banner: ReactNode;
+  /** `savedFile` is absent if the edit was discarded. */
+  onClose: (savedFile?: ViewedFile) => void;
+}
+
+export function TextEditor({ location, name, file, banner, onClose }: TextEditorProps): ReactElement {
+  const { workspace, side, path } = location;
+  const { dialogs, toasts } = useStores();
+  const copyText = useCopyText();
+  const [text, setText] = useState(file.document.text);
+  const [isSaving, setIsSaving] = useState(false);
+  const [saveError, setSaveError] = useState<ConnError>();
+  const isEdited = text !== file.document.text;
+  const editStatus = isEdited ? 'Edited' : 'Editing';
+  const bottomInset = useBottomInset();
+  const { height: keyboardOffset } = useReanimatedKeyboardAnimation();
+  // `keyboardOffset` is negative while the keyboard is open.
+  const keyboardStyle = useAnimatedStyle(() => ({
+    paddingBottom: Math.max(bottomInset, -keyboardOffset.get()),
+  }));
+
+  // Going back leaves the editor for the viewer, not the screen.
+  usePreventRemove(true, stopEditing);
+
+  async function stopEditing(): Promise<void> {
+    if (isSaving) return;
+    if (!isEdited || (await dialogs.getState().confirm(DISCARD_REQUEST))) onClose();
+  }
+
+  async function saveText(): Promise<void> {
+    setIsSaving(true);
+    setSaveError(undefined);
+    try {
+      const change = await detectFileChange(workspace.getFileSystem(side), path, file.bytes);
+      const warning = change && {
+        ...CHANGE_WARNINGS[change],
+        cancelLabel: 'Keep editing',
+        isDestructive: true,
+      };
+      if (warning && !(await dialogs.getState().confirm(warning))) return setIsSaving(false);
+      const bytes = encodeTextDocument(file.document, text);
+      await saveFile(workspace.getFileSystem(side), path, bytes);
+      workspace.panes[side].getState().invalidateDirectory(getParentPath(path));
+      toasts.getState().showToast('Saved');
+      onClose(decodeViewedText(bytes));
+    } catch (error) {
+      setSaveError(toConnError(error));
+      setIsSaving(false);
+    }
+  }
+
+  return (
+    <Animated.View style={[styles.editor, keyboardStyle]}>
+      <Header
+        title={name}
+        subtitle={isSaving ? 'Saving…' : editStatus}
+        leading={
+          <IconButton
+            icon="close"
+            accessibilityLabel="Stop editing"
+            isDisabled={isSaving}
+            onPress={stopEditing}
+          />
+        }
+        trailing={
+          <IconButton
+            icon="check"
+            accessibilityLabel="Save"
+            variant="primary"
+            isDisabled={!isEdited || isSaving}
+            onPress={saveText}
+          />
+        }
+      />
+      {banner}
+      {saveError && (
+        <Banner
+          icon="warning"
+          color="danger"
+          title="Not saved. Your edit is kept."
+          message={escapeControlCharacters(`${saveError.message}\n${saveError.detail}`.trim(), true)}
+          style={styles.banner}
+        >
+          <IconButton
+            icon="copy"
+            accessibilityLabel="Copy the edited text"
+            variant="plain"
+            onPress={() => copyText(text, 'Text')}
+          />
+        </Banner>
+      )}
+      <Input
+        aria-label="File content"
+        isMono
+        multiline
+        // On iOS, only this keyboard leaves quotes and dashes as they are typed.
+        keyboardType="ascii-capable"
+        smartInsertDelete={false}
+        readOnly={isSaving}
+        defaultValue={file.document.text}
+        onChangeText={setText}
+        style={styles.input}
+      />
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  editor: { flex: 1 },
+  banner: { marginHorizontal: spacing.gutter, marginBottom: spacing.small },
+  input: {
+    ...CODE_STYLE,
+    flex: 1,
+    paddingHorizontal: spacing.gutter,
+    paddingVertical: spacing.gap,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderTopColor: colors.separator,
+    textAlignVertical: 'top',
+  },
+});
