@@ -86,6 +86,7 @@ export class SshConnection {
         else resolve(result as T);
       };
       this.pendingRejections.add(reject);
+      this.coalesceWrites();
       try {
         send(callback);
       } catch (error) {
@@ -127,8 +128,17 @@ export class SshConnection {
     this.close(createConnectionLostError(this.profile, reason));
   }
 
+  /** ssh2 writes each packet in several parts. This sends the writes of the current tick as one. */
+  private coalesceWrites(): void {
+    const { socket } = this;
+    if (!socket || socket.writableCorked > 0) return;
+    socket.cork();
+    process.nextTick(() => socket.uncork());
+  }
+
   private handleData(data: Buffer): void {
     this.monitor?.recordData();
+    this.coalesceWrites();
     if (this.software !== '' || this.greeting.length > MAX_GREETING_LENGTH) return;
     this.greeting += data.toString('latin1');
     this.software = IDENTIFICATION_PATTERN.exec(this.greeting)?.[1] ?? '';

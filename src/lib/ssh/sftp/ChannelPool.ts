@@ -6,11 +6,16 @@ import { isChannelRefusal } from '../openSessionChannel';
 import type { SshConnection } from '../SshConnection';
 import { openSftpChannel, type SftpChannel } from './SftpChannel';
 
-/** With the main channel and a shell, this fills OpenSSH's default MaxSessions of 10. */
-export const MAX_STRIPE_COUNT = 8;
+/** With the main channel, this fills OpenSSH's default MaxSessions of 10. A shell displaces one. */
+const MAX_STRIPE_COUNT = 9;
+/** What one channel downloads per round trip: ssh2 refills its 2 MiB window when half is used. */
+const BYTES_PER_STRIPE = 1024 * 1024;
 const STRIPE_IDLE_TIMEOUT_MS = 15_000;
 /** A server frees the session of a closed channel only after its process has exited. */
 const REFUSAL_RETRY_DELAY_MS = 300;
+
+/** Resolves with null if the server refused the channel. */
+export type StripeSlot = Promise<SftpChannel | null>;
 
 function isStartError(error: unknown): error is ConnError {
   return error instanceof ConnError && error.code === 'PROTOCOL';
@@ -27,8 +32,7 @@ export class ChannelPool {
   private mainChannelOpening: Promise<SftpChannel> | null = null;
   /** A permanent reason why SFTP cannot start. ssh2 leaks a channel on each such attempt. */
   private startError: ConnError | null = null;
-  /** A slot holds null if the server refused its channel or the channel was given up. */
-  private stripeSlots: Promise<SftpChannel | null>[] = [];
+  private stripeSlots: StripeSlot[] = [];
   private nextStripeIndex = 0;
   private openFileCount = 0;
   private idleTimer: ReturnType<typeof setTimeout> | undefined;
@@ -52,16 +56,19 @@ export class ChannelPool {
   /** Counts an open file, during whose life the main channel is not given up. Returns its release function. */
   registerOpenFile(): () => void {
     this.openFileCount += 1;
-    clearTimeout(this.idleTimer);
     return () => {
       this.openFileCount -= 1;
-      if (this.openFileCount > 0 || this.stripeSlots.length === 0 || !this.connection.isOpen) return;
-      this.idleTimer = setTimeout(() => this.closeStripeChannels(), STRIPE_IDLE_TIMEOUT_MS);
+      if (this.openFileCount === 0 && this.stripeSlots.length > 0) this.restartIdleTimer();
     };
   }
 
-  /** Returns `count` different stripe channels in round-robin order. Each is null if it is unavailable. */
-  getStripeChannels(count: number): Promise<SftpChannel | null>[] {
+  /**
+   * Returns the stripe channels for a transfer of `byteCount` bytes, in round-robin order. Only OpenSSH
+   * is striped, because servers on object storage do not support several handles on one file.
+   */
+  getStripeSlots(byteCount: number): StripeSlot[] {
+    const count = this.connection.isOpenSsh ? Math.floor(byteCount / BYTES_PER_STRIPE) : 0;
+    if (count > 0) this.restartIdleTimer();
     return Array.from({ length: Math.min(count, MAX_STRIPE_COUNT) }, () => {
       const index = this.nextStripeIndex;
       this.nextStripeIndex = (index + 1) % MAX_STRIPE_COUNT;
@@ -121,7 +128,14 @@ export class ChannelPool {
     return true;
   }
 
-  private closeStripeChannels(): void {
+  private restartIdleTimer(): void {
+    clearTimeout(this.idleTimer);
+    if (!this.connection.isOpen) return;
+    this.idleTimer = setTimeout(() => this.closeIdleStripeChannels(), STRIPE_IDLE_TIMEOUT_MS);
+  }
+
+  private closeIdleStripeChannels(): void {
+    if (this.openFileCount > 0) return;
     for (const slot of this.stripeSlots) void slot.then((channel) => channel?.closeWhenIdle());
     this.stripeSlots = [];
     this.nextStripeIndex = 0;

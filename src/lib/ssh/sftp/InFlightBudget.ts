@@ -2,6 +2,8 @@ const KIB = 1024;
 const MIB = 1024 * KIB;
 
 const MIN_LIMIT = 32 * KIB;
+/** Below this limit, our own requests cause too little of the delay to explain it. */
+const STARVED_LIMIT = 48 * KIB;
 const INITIAL_LIMIT = 128 * KIB;
 /** Covers 1 Gbit/s at a round trip of 130 ms. */
 const MAX_LIMIT = 16 * MIB;
@@ -11,15 +13,17 @@ const MIN_REQUESTS_IN_FLIGHT = 8;
 /** The queueing delay to aim for is the base latency, within these bounds. */
 const MIN_TARGET_DELAY_MS = 50;
 const MAX_TARGET_DELAY_MS = 100;
-/** While no queue has formed, each answered byte adds this many, which triples the limit per round trip. */
-const RAMP_UP_GAIN = 2;
+/** While requests queue for less than this share of the target delay, the link has room to spare. */
+const EMPTY_QUEUE_FRACTION = 0.25;
+/** The growth per round trip on a link with room to spare. */
+const RAMP_UP_FACTOR = 4;
 const BASE_LATENCY_SMOOTHING = 0.25;
 
 export interface Reservation {
   byteCount: number;
   startTime: number;
-  /** True if so little was in flight that the request's latency includes no queue of our own. */
-  isUnloaded: boolean;
+  /** `answeredBytes` when the request was sent. */
+  priorAnsweredBytes: number;
 }
 
 function clamp(value: number, min: number, max: number): number {
@@ -27,15 +31,16 @@ function clamp(value: number, min: number, max: number): number {
 }
 
 /**
- * Limits the file bytes in flight in one direction of a connection. Like delay-based TCP congestion
- * control, it grows the limit until requests queue for a target delay. That fills a fast link with a
- * long round trip, and keeps the terminal and browsing responsive on a slow one.
+ * Limits the file bytes in flight in one direction of a connection to the measured delivery rate times
+ * the round trip plus a target delay, as BBR does for TCP. That fills a fast link with a long round
+ * trip, and keeps the terminal and browsing responsive on a slow one.
  */
 export class InFlightBudget {
   limit = INITIAL_LIMIT;
   private readonly getTime: () => number;
   private readonly waiters: { byteCount: number; resolve: (reservation: Reservation) => void }[] = [];
   private bytesInFlight = 0;
+  private answeredBytes = 0;
   private baseLatencyMs: number | null = null;
 
   constructor(getTime: () => number = Date.now) {
@@ -63,31 +68,63 @@ export class InFlightBudget {
     this.admitWaiters();
   }
 
+  /** Times a small request, such as an open, whose latency is closer to the round trip than that of data. */
+  async measureRoundTrip<T>(sendRequest: () => Promise<T>): Promise<T> {
+    const reservation = this.createReservation(0);
+    const isIdle = this.bytesInFlight === 0;
+    const result = await sendRequest();
+    this.updateBaseLatency(this.getLatencyMs(reservation), isIdle);
+    return result;
+  }
+
+  private createReservation(byteCount: number): Reservation {
+    return {
+      byteCount,
+      startTime: this.getTime(),
+      priorAnsweredBytes: this.answeredBytes,
+    };
+  }
+
+  private getLatencyMs({ startTime }: Reservation): number {
+    return Math.max(this.getTime() - startTime, 1);
+  }
+
   private admitWaiters(): void {
     while (this.bytesInFlight < this.limit) {
       const waiter = this.waiters.shift();
       if (!waiter) return;
-      waiter.resolve({
-        byteCount: waiter.byteCount,
-        startTime: this.getTime(),
-        isUnloaded: this.bytesInFlight < MIN_LIMIT,
-      });
+      waiter.resolve(this.createReservation(waiter.byteCount));
       this.bytesInFlight += waiter.byteCount;
     }
   }
 
-  private adjustLimit({ byteCount, startTime, isUnloaded }: Reservation): void {
-    const latencyMs = Math.max(this.getTime() - startTime, 1);
+  /** The base may also rise, so that a slower route or someone else's traffic does not starve the transfer. */
+  private updateBaseLatency(latencyMs: number, canRise: boolean): number {
     this.baseLatencyMs ??= latencyMs;
-    // The base may also rise, so that a slower route or someone else's traffic does not starve the transfer.
-    if (isUnloaded || latencyMs < this.baseLatencyMs) {
+    if (canRise || latencyMs < this.baseLatencyMs) {
       this.baseLatencyMs += (latencyMs - this.baseLatencyMs) * BASE_LATENCY_SMOOTHING;
     }
-    const targetDelayMs = clamp(this.baseLatencyMs, MIN_TARGET_DELAY_MS, MAX_TARGET_DELAY_MS);
-    const delayMs = latencyMs - this.baseLatencyMs;
-    const gain = delayMs < targetDelayMs / 2 ? RAMP_UP_GAIN : (targetDelayMs - delayMs) / latencyMs;
-    // A limit that is not in use says nothing about the link, so it does not grow.
-    if (gain > 0 && this.waiters.length === 0) return;
-    this.limit = clamp(this.limit + gain * byteCount, MIN_LIMIT, MAX_LIMIT);
+    return this.baseLatencyMs;
+  }
+
+  private adjustLimit(reservation: Reservation): void {
+    this.answeredBytes += reservation.byteCount;
+    const latencyMs = this.getLatencyMs(reservation);
+    const bytesPerMs = (this.answeredBytes - reservation.priorAnsweredBytes) / latencyMs;
+    const baseMs = this.updateBaseLatency(latencyMs, this.limit < STARVED_LIMIT);
+    const targetDelayMs = clamp(baseMs, MIN_TARGET_DELAY_MS, MAX_TARGET_DELAY_MS);
+    const delayMs = latencyMs - baseMs;
+
+    let limit = bytesPerMs * (baseMs + targetDelayMs);
+    if (delayMs < targetDelayMs * EMPTY_QUEUE_FRACTION) {
+      limit = Math.max(limit, bytesPerMs * baseMs * RAMP_UP_FACTOR);
+    }
+    if (limit < this.limit) {
+      // A low rate without a queue only shows that there was little to send.
+      if (delayMs < targetDelayMs) return;
+      // Each reply has a say in proportion to its size, so the limit falls over about one round trip.
+      limit = this.limit + (limit - this.limit) * Math.min(reservation.byteCount / this.limit, 1);
+    }
+    this.limit = clamp(limit, MIN_LIMIT, MAX_LIMIT);
   }
 }

@@ -6,7 +6,8 @@ import type { ChannelPool } from './ChannelPool';
 import type { ReadAheadAllowance } from './ReadAheadAllowance';
 import type { SftpChannel } from './SftpChannel';
 import { toFileError } from './sftpErrors';
-import { openHandle, statHandle, StripedFile } from './StripedFile';
+import { statPath } from './sftpRequests';
+import { closeHandle, type FileHandle, openHandle, statHandle, StripedFile } from './StripedFile';
 
 const { READ } = utils.sftp.OPEN_MODE;
 
@@ -27,15 +28,31 @@ export async function openReadStream(
   path: string,
   { offset = 0, expectedSize = offset + DEFAULT_EXPECTED_BYTE_COUNT }: ReadOptions,
 ): Promise<ReadStream> {
-  const file = new StripedFile(pool, await openHandle(channel, path, READ));
-  let mainStats: Promise<Stats> | undefined;
-  // A stripe opens the path later, when another file may have taken its place, as in a log rotation.
-  file.addStripes(expectedSize - offset, path, READ, async (handle) => {
-    mainStats ??= statHandle(file.mainHandle);
-    const [expected, actual] = await Promise.all([mainStats, statHandle(handle)]);
-    return actual.size === expected.size && actual.mtime === expected.mtime;
-  });
+  const stripeSlots = pool.getStripeSlots(expectedSize - offset);
+  const mainHandle = await allowance.budget.measureRoundTrip(() => openHandle(channel, path, READ));
+  const file = new StripedFile(pool, mainHandle);
+  if (stripeSlots.length > 0) {
+    const mainStats = statHandle(mainHandle).catch(() => null);
+    file.addStripes(stripeSlots, (stripeChannel) => openSameFile(stripeChannel, path, mainStats));
+  }
   return new SftpReadStream(file, allowance, path, offset, Math.max(expectedSize, offset));
+}
+
+/** Opens `path` again. Rejects if another file has taken its place, as happens in a log rotation. */
+async function openSameFile(
+  channel: SftpChannel,
+  path: string,
+  expectedStats: Promise<Stats | null>,
+): Promise<FileHandle> {
+  const [handle, actual, expected] = await Promise.all([
+    openHandle(channel, path, READ),
+    // OpenSSH handles requests in order, so this describes the path after the open, in the same round trip.
+    statPath(channel, path).catch(() => null),
+    expectedStats,
+  ]);
+  if (actual && actual.size === expected?.size && actual.mtime === expected.mtime) return handle;
+  await closeHandle(handle);
+  throw new Error(`${path} changed after it was opened`);
 }
 
 /** Keeps a queue of block reads ahead of the reader, and returns them in file order. */
@@ -106,7 +123,9 @@ class SftpReadStream implements ReadStream {
       Math.max(this.readOffset - this.expectedSize, END_PROBE_SIZE);
     const requestSize = this.allowance.budget.getRequestSize(this.file.mainHandle.channel.maxRequestSize);
     while (this.scheduledOffset < endOffset) {
-      if (!this.allowance.requestRoom(this, this.scheduledOffset - this.readOffset)) return;
+      const scheduledBytes = this.scheduledOffset - this.readOffset;
+      if (scheduledBytes >= this.file.maxBytesInFlight) return;
+      if (!this.allowance.requestRoom(this, scheduledBytes)) return;
       const boundary = this.scheduledOffset < this.expectedSize ? this.expectedSize : endOffset;
       const size = Math.min(requestSize, boundary - this.scheduledOffset);
       const content = this.readBlock(this.scheduledOffset, size);

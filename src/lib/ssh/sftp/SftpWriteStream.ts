@@ -19,12 +19,12 @@ export async function openWriteStream(
   path: string,
   { offset = 0, isExclusive = false, mode = 0o666, expectedSize = 0, onProgress }: WriteOptions,
 ): Promise<WriteStream> {
-  const handle =
-    offset > 0
-      ? await openForResume(channel, path, offset)
-      : await createFile(channel, path, isExclusive, mode);
+  const stripeSlots = pool.getStripeSlots(expectedSize - offset);
+  const handle = await budget.measureRoundTrip(() =>
+    offset > 0 ? openForResume(channel, path, offset) : createFile(channel, path, isExclusive, mode),
+  );
   const file = new StripedFile(pool, handle);
-  file.addStripes(expectedSize - offset, path, WRITE);
+  file.addStripes(stripeSlots, (stripeChannel) => openHandle(stripeChannel, path, WRITE));
   return new SftpWriteStream(file, budget, path, offset, onProgress);
 }
 
@@ -89,6 +89,7 @@ class SftpWriteStream implements WriteStream {
 
   async write(chunk: Uint8Array): Promise<void> {
     for (let index = 0; index < chunk.length && !this.failure;) {
+      await this.waitForWindow();
       const requestSize = this.budget.getRequestSize(this.file.mainHandle.channel.maxRequestSize);
       const size = Math.min(requestSize, chunk.length - index);
       const reservation = await this.budget.reserve(size);
@@ -108,6 +109,14 @@ class SftpWriteStream implements WriteStream {
   async abort(): Promise<void> {
     this.failure ??= new CancelledError();
     await this.close().catch(() => {});
+  }
+
+  private async waitForWindow(): Promise<void> {
+    // The set iterates from the oldest write, which is the one that holds back `confirmedOffset`.
+    for (const pendingWrite of this.pendingWrites) {
+      if (this.writeOffset - this.confirmedOffset < this.file.maxBytesInFlight) return;
+      await pendingWrite;
+    }
   }
 
   private startWrite(content: Buffer, reservation: Reservation): void {

@@ -1,11 +1,11 @@
 import type { SFTPWrapper, Stats } from 'ssh2';
 
 import type { RequestCallback } from '../SshConnection';
-import type { ChannelPool } from './ChannelPool';
+import type { ChannelPool, StripeSlot } from './ChannelPool';
 import type { SftpChannel } from './SftpChannel';
 
-/** A file gets one more channel for each of these, which is what a channel moves per round trip. */
-const BYTES_PER_STRIPE = 1024 * 1024;
+/** A little more than the 2 MiB window of a channel. */
+const MAX_BYTES_PER_HANDLE = 2.5 * 1024 * 1024;
 
 export interface FileHandle {
   channel: SftpChannel;
@@ -36,39 +36,30 @@ export function closeHandle({ channel, id }: FileHandle): Promise<void> {
  */
 export class StripedFile {
   readonly mainHandle: FileHandle;
-  private readonly pool: ChannelPool;
   private readonly stripeHandles: FileHandle[] = [];
   private readonly unregister: () => void;
   private closing: Promise<void> | null = null;
 
   constructor(pool: ChannelPool, mainHandle: FileHandle) {
-    this.pool = pool;
     this.mainHandle = mainHandle;
     this.unregister = pool.registerOpenFile();
     mainHandle.channel.retain();
   }
 
-  /**
-   * Opens the file on stripe channels in the background, for a transfer of `byteCount` bytes. A stripe
-   * that fails to open, or that `isSameFile` refuses, is left out. Only OpenSSH is striped, because
-   * servers on object storage do not support several handles on one file.
-   */
-  addStripes(
-    byteCount: number,
-    path: string,
-    flags: number,
-    isSameFile?: (handle: FileHandle) => Promise<boolean>,
-  ): void {
-    if (!this.pool.connection.isOpenSsh) return;
+  /** The most bytes that are worth having in flight. More would only queue in front of other requests. */
+  get maxBytesInFlight(): number {
+    return (1 + this.stripeHandles.length) * MAX_BYTES_PER_HANDLE;
+  }
+
+  /** Opens the file on each stripe channel in the background. A stripe whose `open` rejects is left out. */
+  addStripes(slots: StripeSlot[], open: (channel: SftpChannel) => Promise<FileHandle>): void {
     const addStripe = async (channel: SftpChannel | null): Promise<void> => {
       if (!channel?.isAvailable || this.closing) return;
-      const handle = await openHandle(channel, path, flags);
-      const isUsable = (await isSameFile?.(handle).catch(() => false)) ?? true;
-      if (isUsable && !this.closing) this.stripeHandles.push(handle);
-      else await closeHandle(handle);
+      const handle = await open(channel);
+      if (this.closing) await closeHandle(handle);
+      else this.stripeHandles.push(handle);
     };
-    const stripeCount = Math.max(Math.floor(byteCount / BYTES_PER_STRIPE), 0);
-    for (const slot of this.pool.getStripeChannels(stripeCount)) slot.then(addStripe).catch(() => {});
+    for (const slot of slots) slot.then(addStripe).catch(() => {});
   }
 
   /** Sends one read or write of `byteCount` bytes. */

@@ -4,6 +4,7 @@ import type { FileEntry, FileKind } from '../../files/FileSystem';
 import { isAddressablePath } from './remotePaths';
 import type { SftpChannel } from './SftpChannel';
 import { getResultOrNull } from './sftpErrors';
+import { statPath } from './sftpRequests';
 
 const FILE_TYPE_MASK = 0o170000;
 const PERMISSION_MASK = 0o7777;
@@ -52,7 +53,7 @@ export async function resolveSymlink(channel: SftpChannel, entry: FileEntry): Pr
   if (entry.kind !== 'symlink' || !isAddressablePath(entry.path)) return entry;
   const [linkTarget, targetStats] = await Promise.all([
     getResultOrNull(channel.request<string>((sftp, callback) => sftp.readlink(entry.path, callback))),
-    getResultOrNull(channel.request<Stats>((sftp, callback) => sftp.stat(entry.path, callback))),
+    getResultOrNull(statPath(channel, entry.path)),
   ]);
   const targetKind = targetStats ? getKind(targetStats) : undefined;
   return {

@@ -13,6 +13,11 @@ export function lstatPath(channel: SftpChannel, path: string): Promise<Stats> {
   return channel.request<Stats>((sftp, callback) => sftp.lstat(path, callback));
 }
 
+/** Follows symlinks, unlike `lstatPath`. */
+export function statPath(channel: SftpChannel, path: string): Promise<Stats> {
+  return channel.request<Stats>((sftp, callback) => sftp.stat(path, callback));
+}
+
 export function renamePath(channel: SftpChannel, sourcePath: string, destinationPath: string): Promise<void> {
   return channel.request((sftp, callback) => sftp.rename(sourcePath, destinationPath, callback));
 }
