@@ -13,7 +13,7 @@ async function getQuestion({ queue }: QueueFixture) {
   return queue.getQuestion()!;
 }
 
-describe.each(DIRECTIONS)('conflicts of a %s', (direction) => {
+describe.each(DIRECTIONS)('conflicts of the %s', (direction) => {
   it.each([
     ['overwrite', { 'a.txt': 'new content' }, []],
     ['skip', { 'a.txt': 'old' }, ['skipped']],

@@ -99,7 +99,7 @@ async function runWithFault(direction: TransferDirection, fault: Fault, step: nu
   return { fixture, transfer: await fixture.waitForTransfer(id!) };
 }
 
-describe.each(DIRECTIONS)('a fault at each step of a %s', (direction) => {
+describe.each(DIRECTIONS)('a fault at each step of the %s', (direction) => {
   it.each(Object.entries(FAULTS))(
     '%s leaves whole files, names the cause and resumes',
     async (_name, fault) => {

@@ -78,7 +78,7 @@ describe('conflict naming', () => {
   });
 });
 
-describe.each(DIRECTIONS)('a %s queue under random commands', (direction) => {
+describe.each(DIRECTIONS)('the %s queue under random commands', (direction) => {
   const command = fc.record({
     type: fc.constantFrom('pause', 'resume', 'cancel', 'retry', 'disconnect', 'connect', 'limit', 'kill'),
     index: fc.nat(3),

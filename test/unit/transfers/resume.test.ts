@@ -36,11 +36,11 @@ async function startDirectory(direction: TransferDirection, settings?: Partial<T
   return { fixture, earlyQueue, id: id! };
 }
 
-describe.each(DIRECTIONS)('resuming a %s', (direction) => {
+describe.each(DIRECTIONS)('resuming the %s', (direction) => {
   describe.each([
     ['file', startHalfway],
     ['directory', startDirectory],
-  ] as const)('of a %s', (_kind, start) => {
+  ] as const)('of the %s', (_kind, start) => {
     it.each(['a pause', 'a lost connection', 'a kill'])('sends only the rest after %s', async (event) => {
       const { fixture, id } = await start(direction);
       if (event === 'a pause') fixture.queue.pause([id]);

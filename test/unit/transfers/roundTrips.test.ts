@@ -24,7 +24,7 @@ async function countRoundTrips(direction: TransferDirection, paths: string[], se
   return roundTripCount;
 }
 
-describe.each(DIRECTIONS)('the round trips of a %s', (direction) => {
+describe.each(DIRECTIONS)('the round trips of the %s', (direction) => {
   it('are at most 15 for a directory of 200 small files', async () => {
     const paths = createNames(200).map((name) => `site/${name}`);
     expect(await countRoundTrips(direction, paths, ['site'])).toBeLessThanOrEqual(15);
