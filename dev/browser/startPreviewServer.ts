@@ -38,7 +38,7 @@ async function buildBundle(url: string, html: string): Promise<void> {
 
 /** Runs `npm run dev` on a free port, or reuses the preview at the URL in TWINPORT_PREVIEW_URL. */
 export async function startPreviewServer(): Promise<PreviewServer> {
-  const { TWINPORT_PREVIEW_URL: runningUrl } = process.env;
+  const runningUrl = process.env.TWINPORT_PREVIEW_URL;
   if (runningUrl) return { url: runningUrl, stop: async () => {} };
 
   const port = await findFreePort();

@@ -3,6 +3,11 @@ import { DeviceEventEmitter, Modal } from 'react-native';
 
 type Name = string | RegExp;
 
+/** Flushes the updates that `action` causes. Its result is not awaited: a handler may wait for a dialog. */
+export async function runInAct(action: () => unknown) {
+  await act(async () => void action());
+}
+
 /** Waits for the topmost element with this accessibility label or, if none has it, with this text. */
 export function findElement(name: Name) {
   return waitFor(() => screen.queryAllByLabelText(name).at(-1) ?? screen.getAllByText(name).at(-1)!);
@@ -10,12 +15,12 @@ export function findElement(name: Name) {
 
 export async function pressElement(name: Name) {
   const element = await findElement(name);
-  await act(async () => fireEvent.press(element));
+  await runInAct(() => fireEvent.press(element));
 }
 
 export async function enterText(label: Name, text: string) {
   const field = await waitFor(() => screen.getAllByLabelText(label).at(-1)!);
-  await act(async () => fireEvent.changeText(field, text));
+  await runInAct(() => fireEvent.changeText(field, text));
 }
 
 /** Opens the long-press menu of an element. A menu behind a button opens with `pressElement`. */
@@ -25,7 +30,7 @@ export async function openMenu(name: Name) {
 
 export async function chooseMenuItem(label: Name) {
   const item = await screen.findByRole('menuitem', { name: label });
-  await act(async () => fireEvent.press(item));
+  await runInAct(() => fireEvent.press(item));
 }
 
 export function openTab(name: 'Connections' | 'Transfers' | 'Settings') {
@@ -35,7 +40,7 @@ export function openTab(name: 'Connections' | 'Transfers' | 'Settings') {
 /** Presses Android's back button. The system sends it to the topmost Modal, if one is open. */
 export async function pressAndroidBack() {
   const modal = screen.UNSAFE_queryAllByType(Modal).findLast(({ props }) => props.visible);
-  await act(async () =>
+  await runInAct(() =>
     modal ? modal.props.onRequestClose() : DeviceEventEmitter.emit('hardwareBackPress'),
   );
 }

@@ -1,5 +1,7 @@
-import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { Alert, type AlertButton, Platform } from 'react-native';
+
+import { runInAct } from './actions';
 
 export interface OpenDialog {
   title: string;
@@ -59,6 +61,6 @@ export function findDialog() {
 export async function answerDialog(label: string) {
   const dialog = await findDialog();
   expect(dialog.buttonLabels).toContain(label);
-  await act(async () => dialog.pressButton(label));
+  await runInAct(() => dialog.pressButton(label));
   return dialog;
 }
