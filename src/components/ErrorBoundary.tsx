@@ -1,11 +1,43 @@
-import { Component, type ReactNode } from 'react';
+import { Component, type ReactElement, type ReactNode } from 'react';
 
+import { useStores } from '@/hooks/useApp';
 import { getErrorMessage } from '@/lib/errors';
 
 import { Button } from './ui/Button';
 import { DetailBox } from './ui/DetailBox';
 import { EmptyState } from './ui/EmptyState';
 import { Screen } from './ui/Screen';
+
+function RecoveryScreen({
+  errorMessage,
+  onRetry,
+}: {
+  errorMessage: string;
+  onRetry: () => void;
+}): ReactElement {
+  const stores = useStores();
+
+  function retry(): void {
+    // Their screens were lost with their views, and one of those views may be what failed.
+    const { terminals, closeTerminal } = stores.terminals.getState();
+    Object.keys(terminals).forEach(closeTerminal);
+    onRetry();
+  }
+
+  return (
+    <Screen>
+      <EmptyState
+        icon="warning"
+        iconColor="warning"
+        title="This screen stopped working"
+        message="Your connections are still open and your transfers are still running."
+      >
+        <DetailBox subject="Error details" text={errorMessage} />
+        <Button label="Back to Twinport" onPress={retry} />
+      </EmptyState>
+    </Screen>
+  );
+}
 
 interface ErrorBoundaryState {
   errorMessage: string | null;
@@ -23,17 +55,7 @@ export class ErrorBoundary extends Component<{ children: ReactNode }, ErrorBound
     const { errorMessage } = this.state;
     if (errorMessage === null) return this.props.children;
     return (
-      <Screen>
-        <EmptyState
-          icon="warning"
-          iconColor="warning"
-          title="This screen stopped working"
-          message="Your connections are still open and your transfers are still running."
-        >
-          <DetailBox subject="Error details" text={errorMessage} />
-          <Button label="Back to Twinport" onPress={() => this.setState({ errorMessage: null })} />
-        </EmptyState>
-      </Screen>
+      <RecoveryScreen errorMessage={errorMessage} onRetry={() => this.setState({ errorMessage: null })} />
     );
   }
 }
