@@ -56,5 +56,5 @@ export function TextSourceButtons({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: 10 },
-  button: { flexGrow: 1 },
+  button: { flexGrow: 1, flexBasis: 160 },
 });

@@ -52,7 +52,7 @@ export function ImportConfigScreen(): ReactElement {
       importedCount: drafts.length,
       addedJumpHostCount: drafts.length - candidates.length,
       keyNeededCount: drafts.filter(({ neededKey }) => neededKey !== undefined).length,
-      skippedCount: plan.skippedCount,
+      skippedCount: plan.skippedCount + plan.candidates.filter(({ problem }) => problem !== undefined).length,
       warnings: plan.warnings,
       isStored,
     });

@@ -1,20 +1,29 @@
+import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { FormGroup } from '@/components/ui/FormGroup';
 import { FormRow } from '@/components/ui/FormRow';
 import { Header } from '@/components/ui/Header';
 import { Hero } from '@/components/ui/Hero';
 import { Screen, ScreenScrollView } from '@/components/ui/Screen';
+import { colors, radii } from '@/constants/theme';
 import type { RootScreenProps } from '@/navigation/routes';
 
 import { APP_VERSION } from './appVersion';
+
+const APP_ICON: number = require('../../../assets/icon.png');
 
 export function AboutScreen({ navigation }: RootScreenProps<'About'>): ReactElement {
   return (
     <Screen>
       <Header title="About" />
       <ScreenScrollView>
-        <Hero icon="swap" title="Twinport" message={APP_VERSION && `Version ${APP_VERSION}`} />
+        <Hero
+          illustration={<Image source={APP_ICON} style={styles.icon} />}
+          title="Twinport"
+          message={APP_VERSION && `Version ${APP_VERSION}`}
+        />
         <FormGroup title="Privacy" hasIcons>
           <FormRow
             icon="hide"
@@ -53,3 +62,7 @@ export function AboutScreen({ navigation }: RootScreenProps<'About'>): ReactElem
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  icon: { width: 84, height: 84, borderRadius: radii.group, borderWidth: 1, borderColor: colors.separator },
+});

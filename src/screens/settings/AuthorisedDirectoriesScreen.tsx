@@ -73,7 +73,7 @@ function DirectoryRow({ directory }: { directory: AuthorisedDirectory }): ReactE
         accessibilityLabel={`Revoke ${name}`}
         size="small"
         variant="plainDanger"
-        onPress={revokeDirectory}
+        onPress={() => void revokeDirectory()}
       />
     </View>
   );

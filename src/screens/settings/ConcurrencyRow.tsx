@@ -9,7 +9,7 @@ import { useAppStore } from '@/hooks/useApp';
 const SEGMENTS = [1, 2, 3, 4].map((value) => ({ value, label: `${value}` }));
 
 /** Below this width, in points at the default text size, the control does not fit beside its label. */
-const MIN_INLINE_WIDTH = 300;
+const MIN_INLINE_WIDTH = 356;
 
 export function ConcurrencyRow(): ReactElement {
   const { settings, updateSettings } = useAppStore('settings', (state) => state);

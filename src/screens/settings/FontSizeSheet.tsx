@@ -1,24 +1,22 @@
-import Slider from '@react-native-community/slider';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { FontSizeSlider } from '@/components/FontSizeSlider';
 import { Button } from '@/components/ui/Button';
 import { Hero } from '@/components/ui/Hero';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { colors, radii, sizes, spacing } from '@/constants/theme';
 import { useAppStore } from '@/hooks/useApp';
-import { TERMINAL_FONT_SIZE_RANGE } from '@/lib/storage/records';
 
 const SAMPLE_LINES = [
-  '$ df -h /',
-  'Filesystem  Size  Used  Avail  Use%',
-  '/dev/vda1    80G   31G    46G   41%',
+  '$ tail -2 logs/app.log',
+  '09:38:02 INFO listening on :8080',
+  '09:38:11 INFO GET /health 200',
 ];
 
 export function FontSizeSheet({ onClose }: { onClose: () => void }): ReactElement {
-  const { settings, updateSettings } = useAppStore('settings', (state) => state);
-  const fontSize = settings.terminalFontSize;
+  const fontSize = useAppStore('settings', (state) => state.settings.terminalFontSize);
 
   return (
     <Sheet accessibilityLabel="Terminal font size" onClose={onClose}>
@@ -37,18 +35,7 @@ export function FontSizeSheet({ onClose }: { onClose: () => void }): ReactElemen
           </Text>
         ))}
       </View>
-      <Slider
-        accessibilityLabel="Font size"
-        minimumValue={TERMINAL_FONT_SIZE_RANGE.min}
-        maximumValue={TERMINAL_FONT_SIZE_RANGE.max}
-        step={1}
-        value={fontSize}
-        onValueChange={(value) => updateSettings({ terminalFontSize: Math.round(value) })}
-        minimumTrackTintColor={colors.accent}
-        maximumTrackTintColor={colors.surfaceSelected}
-        thumbTintColor={colors.textPrimary}
-        style={styles.slider}
-      />
+      <FontSizeSlider style={styles.slider} />
       <Button label="Done" variant="secondary" onPress={onClose} />
     </Sheet>
   );

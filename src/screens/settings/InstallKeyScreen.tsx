@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { ButtonStack } from '@/components/ui/ButtonStack';
@@ -8,6 +9,7 @@ import { FormRow } from '@/components/ui/FormRow';
 import { BackButton, Header } from '@/components/ui/Header';
 import { Hero } from '@/components/ui/Hero';
 import { Screen, ScreenScrollView } from '@/components/ui/Screen';
+import { spacing } from '@/constants/theme';
 import { useAppStore, useStores } from '@/hooks/useApp';
 import { formatEndpoint } from '@/lib/ssh/SshTransport';
 import type { ConnectionProfile, SshKey } from '@/lib/storage/records';
@@ -87,7 +89,7 @@ function InstallKeyFlow({ profile }: { profile: ConnectionProfile }): ReactEleme
     const isStored = await profiles.getState().saveProfiles([linkKey(profile, verifiedKey)]);
     // After a failed write the stored profile still needs its password. StorageNotice reports the failure.
     if (!isStored) return;
-    toasts.getState().showToast(`${profile.name} now uses ${verifiedKey.label}`);
+    toasts.getState().showToast(`${profile.name} now uses “${verifiedKey.label}”`);
     try {
       await profiles.getState().forgetPassword(profile.id);
     } catch (error) {
@@ -127,7 +129,13 @@ export function InstallKeyScreen({ route }: RootScreenProps<'InstallKey'>): Reac
   return (
     <Screen>
       <Header title="Install key on server" subtitle={profile?.name} leading={<BackButton icon="close" />} />
-      <ScreenScrollView>{profile && <InstallKeyFlow profile={profile} />}</ScreenScrollView>
+      <ScreenScrollView contentStyle={styles.content}>
+        {profile && <InstallKeyFlow profile={profile} />}
+      </ScreenScrollView>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { paddingTop: spacing.gutter },
+});

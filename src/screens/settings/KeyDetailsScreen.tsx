@@ -66,7 +66,7 @@ function KeyDetails({ sshKey, onDeleted }: { sshKey: SshKey; onDeleted: () => vo
           <FormRow label="Used by" value={profileNames || 'No connection'} />
         </FormGroup>
         <FormGroup>
-          <FormRow label="Delete key" labelColor="danger" onPress={deleteKey} />
+          <FormRow label="Delete key" labelColor="danger" onPress={() => void deleteKey()} />
         </FormGroup>
       </ScreenScrollView>
       {isRenaming && (

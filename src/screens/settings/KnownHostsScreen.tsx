@@ -82,7 +82,7 @@ function KnownHostSheet({ knownHost, onClose }: { knownHost: KnownHost; onClose:
       <DetailBox caption="Fingerprint" subject="Fingerprint" text={knownHost.fingerprintSha256} />
       <ButtonStack>
         <Button label="Done" variant="secondary" onPress={onClose} />
-        <Button label="Delete known host" variant="danger" onPress={deleteKnownHost} />
+        <Button label="Delete known host" variant="danger" onPress={() => void deleteKnownHost()} />
       </ButtonStack>
     </Sheet>
   );

@@ -18,7 +18,7 @@ const CONFLICT_OPTIONS: Option<ConflictPolicy>[] = [
   { value: 'ask', label: 'Ask', description: 'Decide each time' },
   { value: 'overwrite', label: 'Overwrite', description: 'Replace the file that is there' },
   { value: 'skip', label: 'Skip', description: 'Keep the file that is there' },
-  { value: 'rename', label: 'Rename', description: 'Keep both, adding “ (1)” to the new one' },
+  { value: 'rename', label: 'Rename', description: 'Keep both, and add (1) to the new name' },
 ];
 
 function formatKeepAlive(seconds: number): string {

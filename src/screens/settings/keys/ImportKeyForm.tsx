@@ -18,19 +18,24 @@ import { MAX_NAME_LENGTH, type SshKey } from '@/lib/storage/records';
 
 import { useKeyImport } from './useKeyImport';
 
+interface KeySource extends TextSource {
+  /** A key that is read from a file or from the clipboard is not shown. */
+  isHidden?: boolean;
+}
+
 export function ImportKeyForm({ onAdded }: { onAdded: (key: SshKey) => void }): ReactElement {
-  const [source, setSource] = useState<TextSource>({ text: '' });
+  const [source, setSource] = useState<KeySource>({ text: '' });
   const [readError, setReadError] = useState<string>();
   const [label, setLabel] = useState('');
   const [passphrase, setPassphrase] = useState('');
   const { status, isPassphraseRequired, importKey, cancelImport, resetImport } = useKeyImport();
   const isRunning = status.type === 'running';
-  const hasSource = source.text !== '' || source.fileName !== undefined;
+  const hasSource = source.text !== '' || source.isHidden === true;
   const canSubmit = hasSource && (!isPassphraseRequired || passphrase !== '');
   const errorMessage = readError ?? (status.type === 'failed' ? status.message : undefined);
   useDiscardGuard(hasSource);
 
-  function changeSource(nextSource: TextSource): void {
+  function changeSource(nextSource: KeySource): void {
     setSource(nextSource);
     setReadError(undefined);
     setPassphrase('');
@@ -55,10 +60,10 @@ export function ImportKeyForm({ onAdded }: { onAdded: (key: SshKey) => void }): 
       <TextSourceButtons
         maxBytes={MAX_KEY_BYTES}
         isDisabled={isRunning}
-        onRead={changeSource}
+        onRead={(readSource) => changeSource({ ...readSource, isHidden: true })}
         onError={setReadError}
       />
-      {source.fileName === undefined ? (
+      {!source.isHidden ? (
         <TextField
           label="Private key"
           placeholder="-----BEGIN OPENSSH PRIVATE KEY-----"
@@ -72,11 +77,11 @@ export function ImportKeyForm({ onAdded }: { onAdded: (key: SshKey) => void }): 
         <FormGroup>
           <FormRow
             icon="fileText"
-            label={source.fileName}
+            label={source.fileName ?? 'Text from the clipboard'}
             trailing={
               <IconButton
                 icon="close"
-                accessibilityLabel="Remove file"
+                accessibilityLabel="Remove"
                 variant="plain"
                 size={32}
                 onPress={() => changeSource({ text: '' })}

@@ -22,11 +22,11 @@ function describeStatus(status: StartedStatus, keyLabel: string, profileName: st
       icon: 'key',
       iconColor: 'warning',
       title: 'Installing the key',
-      message: `${keyLabel} on ${profileName}`,
+      message: `“${keyLabel}” on ${profileName}`,
     };
   }
   if (status.type === 'verified') {
-    const message = `Use ${keyLabel} for ${profileName} from now on? A saved password is then removed from this device.`;
+    const message = `Use “${keyLabel}” for ${profileName} from now on? A saved password is then removed from this device.`;
     return { icon: 'check', iconColor: 'success', title: 'The key works', message };
   }
   const isKeyRefused = status.step === 'verify' && status.error.code === 'AUTH_FAILED';

@@ -3,6 +3,7 @@ import { useEffect, useRef, useState } from 'react';
 import { useStores } from '@/hooks/useApp';
 import { CancelledError, type ConnError, toConnError } from '@/lib/errors';
 import { installPublicKey, type InstallResult } from '@/lib/keys/installPublicKey';
+import { createAuthError } from '@/lib/ssh/connectionErrors';
 import type { ProfileDraft, SshKey } from '@/lib/storage/records';
 import { getKeyAuthMethod } from '@/stores/keyStore';
 import { isConnecting, type SessionStore } from '@/stores/sessions/sessionStore';
@@ -81,7 +82,9 @@ export function useKeyInstallation(): KeyInstallation {
         startStep('install'),
       );
       startStep('verify');
-      await sessions.getState().testConnection(linkKey(profile, key), { signal });
+      const { isKeyAccepted } = await sessions.getState().testConnection(linkKey(profile, key), { signal });
+      // A server without key login can still admit the user through keyboard-interactive prompts.
+      if (!isKeyAccepted) throw createAuthError(profile, 'publickey', 'The server does not offer key login');
       reportStatus({ type: 'verified', result });
     } catch (error) {
       reportStatus(
