@@ -5,6 +5,8 @@ import { postToApp } from './bridge';
 
 /** A login counts as finished once its output has stopped for this long, with a prompt on the last line. */
 const LOGIN_IDLE_MS = 300;
+/** `> `, `quote> ` or a blank line continue a command; `>>> ` and `mysql> ` are not shells. */
+const SECONDARY_PROMPT = /^([\w ]*>+)?\s*$/;
 
 /** Types a command for the app, but only where a shell will read it as a complete command line. */
 export class CommandRunner {
@@ -35,9 +37,12 @@ export class CommandRunner {
       this.waitForLogin();
       return;
     }
-    // bash, zsh and fish turn bracketed paste on only while they wait for a command line.
     const isLineEmpty = this.lastUserInput === '\r' || this.lastUserInput === CTRL_C;
-    this.typeOrDecline(command, isLineEmpty && this.terminal.modes.bracketedPasteMode);
+    const { active: buffer } = this.terminal.buffer;
+    const prompt = buffer.getLine(buffer.baseY + buffer.cursorY)?.translateToString(true, 0, buffer.cursorX);
+    // bash, zsh and fish turn bracketed paste on only while they wait for a command line.
+    const isAtPrompt = this.terminal.modes.bracketedPasteMode && !SECONDARY_PROMPT.test(prompt ?? '');
+    this.typeOrDecline(command, isLineEmpty && isAtPrompt);
   }
 
   private waitForLogin(): void {

@@ -177,7 +177,8 @@ describe('opening a directory', () => {
   test.each([
     ['a full-screen program', 'vi -u NONE\n', /^~$/m],
     ['a running command', 'echo started; cat\n', /^started$/m],
-    ['a half-typed command', 'rm -r ', /rm -r/],
+    ['a half-typed command', 'ls -d ', /ls -d/],
+    ['a continued command', 'ls -d \\\n', /^>$/m],
   ])('is declined during %s', async (_, input, pattern) => {
     await terminal.page.keyboard.type(input);
     await terminal.waitForText(pattern);
