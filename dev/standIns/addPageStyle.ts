@@ -1,7 +1,9 @@
 const BASE_STYLE = `
   html { background: #000; color-scheme: dark; }
   * { scrollbar-width: none; }
-  input, textarea { outline: none; }`;
+  input, textarea { outline: none; }
+  /* react-native-web gives the thumb of a Switch that is on this colour, and ignores thumbColor. */
+  div[style*="background-color: rgb(0, 150, 136)"] { background-color: #fff !important; }`;
 
 /** react-native-safe-area-context measures the padding of one hidden element, which these rules override. */
 const INSET_STYLE = `

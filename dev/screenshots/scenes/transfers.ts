@@ -1,6 +1,6 @@
 import type { Page } from 'playwright-core';
 
-import { getElement, openTab, pressElement } from '../../browser/actions';
+import { getElement, openProfile, openTab, pressElement } from '../../browser/actions';
 import type { Scene } from '../Scene';
 
 function openTransfers(page: Page): Promise<void> {
@@ -24,8 +24,24 @@ async function startTransfers(page: Page): Promise<void> {
   await getElement(page, /· [3-9]\d\d of 1,204 files/).waitFor();
 }
 
+async function openWorkspaceWithTransfers(page: Page): Promise<void> {
+  await startTransfers(page);
+  await openTab(page, 'Connections');
+  await openProfile(page, 'web-prod');
+  await getElement(page, 'config').waitFor();
+}
+
 export const scenes: Scene[] = [
   { name: 'running', isMain: true, startOptions: ['paused'], prepare: startTransfers },
+  {
+    name: 'above-workspace',
+    startOptions: ['paused'],
+    async prepare(page) {
+      await openWorkspaceWithTransfers(page);
+      await pressElement(page, /^Show \d unfinished/);
+    },
+  },
+  { name: 'progress-control', isMain: true, startOptions: ['paused'], prepare: openWorkspaceWithTransfers },
   { name: 'empty', isMain: true, startOptions: ['fresh'], prepare: openTransfers },
   { name: 'finished', prepare: openTransfers },
   { name: 'paused-offline', startOptions: ['paused', 'offline'], prepare: openTransfers },

@@ -10,16 +10,15 @@ import { Hero } from '@/components/ui/Hero';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
-import { useAppStore } from '@/hooks/useApp';
 import { formatEndpoint } from '@/lib/ssh/SshTransport';
 import { escapeControlCharacters } from '@/lib/text/escapeControlCharacters';
 import { formatTransferName } from '@/lib/transfers/describeTransfer';
 import type { Transfer } from '@/lib/transfers/Transfer';
-import { selectTransfer } from '@/stores/transferStore';
 
 import { getTransferAppearance } from './getTransferAppearance';
 import { TransferNotes } from './TransferNotes';
 import { TransferProgress } from './TransferProgress';
+import { useTransfer } from './useTransfer';
 import { useTransferActions } from './useTransferActions';
 import { useTransferRoute } from './useTransferRoute';
 import { useWaitReason } from './useWaitReason';
@@ -77,7 +76,7 @@ export function TransferDetailsSheet({
   transferId: string;
   onClose: () => void;
 }): ReactElement | null {
-  const transfer = useAppStore('transfers', (state) => selectTransfer(state, transferId));
+  const transfer = useTransfer(transferId);
   if (!transfer) return null;
   return (
     <Sheet accessibilityLabel="Transfer details" onClose={onClose}>

@@ -7,15 +7,14 @@ import { IconButton } from '@/components/ui/IconButton';
 import { IconTile } from '@/components/ui/IconTile';
 import { Text } from '@/components/ui/Text';
 import { colors, radii, sizes, spacing } from '@/constants/theme';
-import { useAppStore } from '@/hooks/useApp';
 import { escapeControlCharacters } from '@/lib/text/escapeControlCharacters';
 import { formatNoteSummary, formatTransferName } from '@/lib/transfers/describeTransfer';
 import type { Transfer } from '@/lib/transfers/Transfer';
-import { selectTransfer } from '@/stores/transferStore';
 
 import { getTransferAppearance } from './getTransferAppearance';
 import { TransferProgress } from './TransferProgress';
 import { TransferRouteLine } from './TransferRouteLine';
+import { useTransfer } from './useTransfer';
 import { type TransferAction, useTransferActions } from './useTransferActions';
 import { useWaitReason } from './useWaitReason';
 
@@ -96,7 +95,7 @@ export const TransferRow = memo(function TransferRow({
   isLast,
   onOpen,
 }: TransferRowProps) {
-  const transfer = useAppStore('transfers', (state) => selectTransfer(state, transferId));
+  const transfer = useTransfer(transferId);
   const openDetails = (): void => onOpen(transferId);
   if (!transfer) return null;
 

@@ -3,6 +3,8 @@ import { useKeepAwake } from 'expo-keep-awake';
 import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
+import { directoryTable } from '@/lib/storage/tables';
+
 import { ROOT_ACCOUNT } from '../../../dev/fakes/MemoryTree';
 import { getSha256 } from '../../contracts/streams';
 import { openTab, pressElement } from '../../support/app/actions';
@@ -167,6 +169,22 @@ it('lists what a folder transfer did not copy', async () => {
   expect(await screen.findByText('Not copied')).toBeOnTheScreen();
   expect(screen.getByText('site/secret.key')).toBeOnTheScreen();
   expect(screen.getByText('Permission denied: cannot read /home/deploy/site/secret.key')).toBeOnTheScreen();
+});
+
+it('names an authorised folder in an error, in place of its id', async () => {
+  const device = new TestDevice();
+  const grant = device.localFileSystem.addGrant('Projects');
+  device.addRecords(directoryTable, { id: 'root-id', ...grant, addedAt: 0 });
+  device.localFileSystem.tree.addFile(`${grant.uri}/locked.txt`, 'text', { mode: 0o000 });
+  await renderWithHeldFiles([], device);
+  for (const name of ['Local', 'All folders', 'Projects']) await pressElement(name);
+
+  await queueTransfers('Upload', 'locked.txt');
+  await leaveWorkspaceForTransfers();
+
+  expect(
+    await findInTransferRow('locked.txt', 'Permission denied: cannot read Projects/locked.txt'),
+  ).toBeOnTheScreen();
 });
 
 it('keeps the screen awake only while a transfer runs', async () => {
