@@ -12,9 +12,9 @@ import { Button } from './ui/Button';
 import { IconButton } from './ui/IconButton';
 
 const MESSAGES: Record<TableProblem, string> = {
-  writeFailed: 'Your changes last until Twinport closes. Free some storage and retry.',
+  writeFailed: 'Changes last until Twinport closes. Is the device full?',
   readFailed: 'They are untouched, and changes are not saved. Restart Twinport to try again.',
-  corrupt: 'The stored data is damaged. It is untouched, and changes are not saved.',
+  corrupt: 'The damaged data is kept. Changes are not saved.',
   newerVersion: 'A newer Twinport saved them. They are untouched: update the app to open them.',
 };
 

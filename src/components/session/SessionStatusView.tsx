@@ -1,16 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useEffect } from 'react';
-import { AccessibilityInfo, ScrollView, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { spacing } from '@/constants/theme';
 import { useAppStore, useStores } from '@/hooks/useApp';
 import { useBottomInset } from '@/hooks/useBottomInset';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { formatEndpoint } from '@/lib/ssh/SshTransport';
 import { escapeControlCharacters } from '@/lib/text/escapeControlCharacters';
 import { isConnecting, type Session } from '@/stores/sessions/sessionStore';
 
 import { Button } from '../ui/Button';
-import { ButtonStack } from '../ui/ButtonStack';
 import { Hero, type HeroProps } from '../ui/Hero';
 import { LoginSteps } from './LoginSteps';
 import { getErrorPresentation } from './sessionLabels';
@@ -40,7 +40,9 @@ export function SessionStatusView({ session, onCancel }: SessionStatusViewProps)
   const navigation = useNavigation();
   const { sessions, terminals } = useStores();
   const isOnline = useAppStore('network', (state) => state.isOnline);
-  const paddingBottom = useBottomInset() + spacing.gutter;
+  const paddingBottom = Math.max(useBottomInset(), spacing.gutter);
+  const { width, height } = useWindowDimensions();
+  const isLandscapePhone = useIsShortWindow() && width > height;
   const hero = describeSession(session);
 
   useEffect(() => {
@@ -58,46 +60,53 @@ export function SessionStatusView({ session, onCancel }: SessionStatusViewProps)
   }
 
   const retryLabel = session.error ? 'Try again' : 'Connect';
+  const buttonStyle = isLandscapePhone && styles.fill;
   return (
-    <ScrollView contentContainerStyle={[styles.content, { paddingBottom }]}>
-      <View style={styles.status}>
+    <View style={[styles.column, { paddingBottom }]}>
+      <ScrollView contentContainerStyle={styles.status} indicatorStyle="white">
         <Hero {...hero} />
         {(session.error ?? isConnecting(session)) && <LoginSteps session={session} />}
-      </View>
-      {isConnecting(session) ? (
-        <Button
-          label="Cancel"
-          accessibilityLabel="Cancel connecting"
-          variant="secondary"
-          onPress={cancelAttempt}
-        />
-      ) : (
-        <ButtonStack>
+      </ScrollView>
+      <View style={[styles.buttons, isLandscapePhone && styles.buttonRow]}>
+        {isConnecting(session) ? (
           <Button
-            label={isOnline ? retryLabel : 'No network'}
-            isDisabled={!isOnline}
-            onPress={() => sessions.getState().connect(session.id)}
-          />
-          <Button
-            label={session.isSaved ? 'Edit connection' : 'Save as profile'}
+            label="Cancel"
+            accessibilityLabel="Cancel connecting"
             variant="secondary"
-            onPress={editProfile}
+            onPress={cancelAttempt}
+            style={buttonStyle}
           />
-        </ButtonStack>
-      )}
-    </ScrollView>
+        ) : (
+          <>
+            <Button
+              label={isOnline ? retryLabel : 'No network'}
+              isDisabled={!isOnline}
+              onPress={() => sessions.getState().connect(session.id)}
+              style={buttonStyle}
+            />
+            <Button
+              label={session.isSaved ? 'Edit connection' : 'Save as profile'}
+              variant="secondary"
+              onPress={editProfile}
+              style={buttonStyle}
+            />
+          </>
+        )}
+      </View>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  content: {
+  column: { flex: 1, width: '100%', maxWidth: 520, alignSelf: 'center' },
+  status: {
     flexGrow: 1,
-    width: '100%',
-    maxWidth: 480,
-    alignSelf: 'center',
-    gap: spacing.section,
+    justifyContent: 'center',
+    gap: 20,
     paddingHorizontal: spacing.gutter,
-    paddingTop: spacing.gutter,
+    paddingVertical: spacing.small,
   },
-  status: { flexGrow: 1, justifyContent: 'center', gap: spacing.section },
+  buttons: { gap: 10, paddingHorizontal: spacing.gutter, paddingTop: spacing.small },
+  buttonRow: { flexDirection: 'row-reverse' },
+  fill: { flex: 1 },
 });

@@ -1,11 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { MAX_CHROME_FONT_SCALE, spacing } from '@/constants/theme';
 
 import { IconButton } from './IconButton';
 import { Text } from './Text';
+
+const NARROW_WINDOW_WIDTH = 350;
 
 interface LargeTitleHeaderProps {
   title: string;
@@ -15,6 +17,7 @@ interface LargeTitleHeaderProps {
 
 /** The header of a tab. */
 export function LargeTitleHeader({ title, children }: LargeTitleHeaderProps): ReactElement {
+  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
   return (
     <View style={[styles.bar, styles.largeBar]}>
       <Text
@@ -23,7 +26,7 @@ export function LargeTitleHeader({ title, children }: LargeTitleHeaderProps): Re
         numberOfLines={1}
         adjustsFontSizeToFit
         maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
-        style={styles.largeTitle}
+        style={[styles.largeTitle, isNarrow && styles.narrowTitle]}
       >
         {title}
       </Text>
@@ -92,6 +95,7 @@ const styles = StyleSheet.create({
   },
   largeBar: { minHeight: 64 },
   largeTitle: { flex: 1 },
+  narrowTitle: { fontSize: 28 },
   // Equal flexible slots centre the title whatever their content.
   slot: { flex: 1, minWidth: 40, flexDirection: 'row', alignItems: 'center', gap: spacing.small },
   trailingSlot: { justifyContent: 'flex-end' },

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { IconName } from '@/constants/icons';
 import { type ColorName, spacing } from '@/constants/theme';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 
 import { IconTile } from './IconTile';
 import { Text } from './Text';
@@ -26,13 +27,12 @@ export function Hero({
   titleColor,
   message,
 }: HeroProps): ReactElement {
+  const isShortWindow = useIsShortWindow();
+  const picture = illustration ?? (icon && <IconTile icon={icon} color={iconColor} />);
+
   return (
     <View style={styles.hero}>
-      {(illustration ?? icon) && (
-        <View style={styles.illustration}>
-          {illustration ?? (icon && <IconTile icon={icon} color={iconColor} />)}
-        </View>
-      )}
+      {!!picture && !isShortWindow && <View style={styles.illustration}>{picture}</View>}
       <Text role="heading" variant="sheetTitle" color={titleColor} align="center" style={styles.text}>
         {title}
       </Text>
