@@ -181,10 +181,14 @@ export const scenes: Scene[] = [
   {
     name: 'no-sftp',
     async prepare(page) {
-      await page.evaluate(
-        () =>
-          void Object.assign(fakeDevice.network.servers.get('srv.example.test') ?? {}, { hasSftp: false }),
-      );
+      await page.evaluate(() => {
+        const tree = fakeDevice.network.servers.get('srv.example.test')?.tree;
+        if (!tree) return;
+        tree.onOperation = Promise.reject.bind(
+          Promise,
+          new Error('The server does not offer SFTP — files are unavailable'),
+        );
+      });
       await openProfile(page, 'web-prod');
       await getElement(page, 'Open terminal').waitFor();
     },

@@ -13,7 +13,7 @@ import { ImageView } from './ImageView';
 import { TextLines } from './TextLines';
 
 const READ_ONLY_MESSAGES: Record<ReadOnlyReason, string> = {
-  truncated: `Files over 2 MB cannot be edited. This is the last ${formatBytes(TAIL_BYTES)}.`,
+  truncated: `Files over 2 MB cannot be edited. Only the last ${formatBytes(TAIL_BYTES)} of this one are shown.`,
   invalidUtf8: 'This file is not valid UTF-8, so saving it would alter its content.',
 };
 

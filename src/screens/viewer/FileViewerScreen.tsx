@@ -6,11 +6,11 @@ import { Button } from '@/components/ui/Button';
 import { ErrorDetail } from '@/components/ui/DetailBox';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Header } from '@/components/ui/Header';
-import { IconButton } from '@/components/ui/IconButton';
 import { MenuButton } from '@/components/ui/Menu';
 import { Screen } from '@/components/ui/Screen';
 import { colors, spacing } from '@/constants/theme';
 import { useAppStore, useServices, useStores } from '@/hooks/useApp';
+import { useBottomInset } from '@/hooks/useBottomInset';
 import { useCopyText } from '@/hooks/useCopyText';
 import type { ViewedFile } from '@/lib/files/loadViewedFile';
 import { getBaseName } from '@/lib/files/paths';
@@ -35,6 +35,7 @@ export function FileViewerScreen({ route }: RootScreenProps<'FileViewer'>): Reac
   const { sessionId, side, path } = route.params;
   const { localFileSystem } = useServices();
   const { dialogs, workspaces } = useStores();
+  const bottomInset = useBottomInset();
   const copyText = useCopyText();
   const session = useAppStore('sessions', (state) =>
     side === 'remote' ? state.sessions[sessionId] : undefined,
@@ -87,19 +88,7 @@ export function FileViewerScreen({ route }: RootScreenProps<'FileViewer'>): Reac
       <Header
         title={name}
         subtitle={describeFile(session?.profile.name ?? 'This device', file)}
-        trailing={
-          <>
-            <MenuButton icon="more" accessibilityLabel="File actions" sections={[menuItems]} />
-            {file?.type === 'text' && file.document.readOnlyReason === null && (
-              <IconButton
-                icon="edit"
-                accessibilityLabel="Edit"
-                variant="primary"
-                onPress={() => setIsEditing(true)}
-              />
-            )}
-          </>
-        }
+        trailing={<MenuButton icon="more" accessibilityLabel="File actions" sections={[menuItems]} />}
       />
       {banner}
       <View style={styles.body}>
@@ -121,6 +110,14 @@ export function FileViewerScreen({ route }: RootScreenProps<'FileViewer'>): Reac
           <ActivityIndicator aria-label="Loading file" color={colors.textSecondary} style={styles.spinner} />
         )}
       </View>
+      {file?.type === 'text' && file.document.readOnlyReason === null && (
+        <Button
+          label="Edit"
+          icon="edit"
+          onPress={() => setIsEditing(true)}
+          style={[styles.editButton, { bottom: bottomInset + spacing.gap }]}
+        />
+      )}
     </Screen>
   );
 }
@@ -128,5 +125,6 @@ export function FileViewerScreen({ route }: RootScreenProps<'FileViewer'>): Reac
 const styles = StyleSheet.create({
   banner: { marginHorizontal: spacing.gutter, marginBottom: spacing.small },
   body: { flex: 1, borderTopWidth: StyleSheet.hairlineWidth, borderTopColor: colors.separator },
+  editButton: { position: 'absolute', right: spacing.gutter },
   spinner: { flex: 1 },
 });

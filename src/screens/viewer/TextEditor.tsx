@@ -152,6 +152,7 @@ export function TextEditor({ location, name, file, banner, onClose }: TextEditor
         // On iOS, only this keyboard leaves quotes and dashes as they are typed.
         keyboardType="ascii-capable"
         smartInsertDelete={false}
+        autoFocus={file.document.text === ''}
         readOnly={isSaving}
         defaultValue={file.document.text}
         onChangeText={setText}

@@ -12,6 +12,7 @@ const ROW_TEXT = /[^]{1,1000}/gu;
 const MAX_UNSPLIT_LENGTH = 1000;
 /** Every glyph of JetBrains Mono is 0.6 em wide. */
 const DIGIT_WIDTH = 0.6 * 12;
+const EDIT_BUTTON_CLEARANCE = 80;
 
 export const CODE_STYLE = { fontSize: 13, lineHeight: 20 };
 
@@ -40,7 +41,7 @@ interface TextLinesProps {
 
 export function TextLines({ text, isTail }: TextLinesProps): ReactElement {
   const rows = useMemo(() => splitRows(text), [text]);
-  const paddingBottom = useBottomInset() + spacing.gutter;
+  const paddingBottom = useBottomInset() + (isTail ? spacing.gutter : EDIT_BUTTON_CLEARANCE);
   const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   const numberWidth = Math.ceil(String(rows.length).length * DIGIT_WIDTH * fontScale) + 1;
 

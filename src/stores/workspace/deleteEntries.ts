@@ -36,14 +36,17 @@ export function formatEntries(entries: FileEntry[]): string {
   return formatCount(entries.length, 'item');
 }
 
+function describeSubject(entries: FileEntry[]): string {
+  const hasDirectory = entries.some(({ kind }) => kind === 'dir');
+  if (entries.length > 1) return hasDirectory ? 'These items, and everything in the folders,' : 'These items';
+  if (hasDirectory) return 'The folder and everything in it';
+  return entries[0]?.kind === 'symlink' ? 'The link, but not its target,' : 'The file';
+}
+
 function confirmDeletion({ dialogs, serverName }: DeletionContext, entries: FileEntry[]): Promise<boolean> {
-  const isSingle = entries.length === 1;
-  let subject = isSingle ? 'It' : 'They';
-  if (isSingle && entries[0]?.kind === 'symlink') subject = 'The link, not its target,';
-  else if (entries.some(({ kind }) => kind === 'dir')) subject = `${subject} and everything inside`;
   return dialogs.getState().confirm({
     title: `Delete ${formatEntries(entries)}?`,
-    message: `${subject} will be deleted from ${serverName ?? 'this device'}. This cannot be undone.`,
+    message: `${describeSubject(entries)} will be deleted from ${serverName ?? 'this device'}. This cannot be undone.`,
     confirmLabel: 'Delete',
     isDestructive: true,
   });

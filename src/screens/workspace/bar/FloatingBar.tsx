@@ -1,10 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
 import { FloatingSurface } from '@/components/ui/FloatingSurface';
-import { colors, spacing } from '@/constants/theme';
+import { spacing } from '@/constants/theme';
 
+import { EdgeFade } from '../EdgeFade';
 import { BAR_MIN_HEIGHT, useBarMargin } from './useBarClearance';
 
 /** The pill at the bottom of the Workspace. The rows fade out behind it. */
@@ -12,17 +12,7 @@ export function FloatingBar({ children }: { children: ReactNode }): ReactElement
   const paddingBottom = useBarMargin();
   return (
     <View style={[styles.position, { paddingBottom }]}>
-      <View style={styles.fade}>
-        <Svg width="100%" height="100%">
-          <Defs>
-            <LinearGradient id="barFade" x1="0" y1="0" x2="0" y2="1">
-              <Stop offset="0" stopColor={colors.background} stopOpacity={0} />
-              <Stop offset="0.7" stopColor={colors.background} stopOpacity={0.92} />
-            </LinearGradient>
-          </Defs>
-          <Rect width="100%" height="100%" fill="url(#barFade)" />
-        </Svg>
-      </View>
+      <EdgeFade edge="bottom" />
       <FloatingSurface style={styles.bar}>{children}</FloatingSurface>
     </View>
   );
@@ -35,11 +25,10 @@ const styles = StyleSheet.create({
     right: 0,
     bottom: 0,
     alignItems: 'center',
-    paddingTop: spacing.section,
+    paddingTop: spacing.large,
     paddingHorizontal: spacing.gap,
     pointerEvents: 'box-none',
   },
-  fade: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
   bar: {
     width: '100%',
     maxWidth: 420,

@@ -1,5 +1,5 @@
-import { type ReactElement, useRef } from 'react';
-import { Pressable, ScrollView, StyleSheet } from 'react-native';
+import { type ReactElement, useRef, useState } from 'react';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Icon } from '@/components/ui/Icon';
@@ -7,6 +7,7 @@ import { Text } from '@/components/ui/Text';
 import { fonts, MAX_CHROME_FONT_SCALE, PRESSED_OPACITY, sizes, spacing } from '@/constants/theme';
 import { splitPath } from '@/lib/files/paths';
 
+import { EdgeFade } from '../EdgeFade';
 import { SIDES } from '../sides';
 import type { PaneController } from '../usePaneController';
 import { usePathSegments } from '../usePathSegments';
@@ -17,6 +18,7 @@ export function Breadcrumb({ controller: { pane, side } }: { controller: PaneCon
   const path = useStore(pane, (state) => state.path);
   const segments = usePathSegments(side, path);
   const scrollViewRef = useRef<ScrollView>(null);
+  const [isOverflowing, setIsOverflowing] = useState(false);
   const scrollToEnd = (): void => scrollViewRef.current?.scrollToEnd({ animated: false });
 
   function openAncestor(segmentCount: number): void {
@@ -25,7 +27,7 @@ export function Breadcrumb({ controller: { pane, side } }: { controller: PaneCon
   }
 
   return (
-    <>
+    <View style={styles.breadcrumb}>
       <Pressable
         role="button"
         aria-label={TOP_LEVEL_LABELS[side]}
@@ -35,65 +37,71 @@ export function Breadcrumb({ controller: { pane, side } }: { controller: PaneCon
       >
         <Icon name={SIDES[side].icon} size={17} color={side} />
       </Pressable>
-      <ScrollView
-        ref={scrollViewRef}
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        onContentSizeChange={scrollToEnd}
-        onLayout={scrollToEnd}
-        style={styles.scrollView}
-        contentContainerStyle={styles.crumbs}
-      >
-        {path === '/' && (
-          <Text
-            variant="mono"
-            maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
-            style={[styles.text, styles.current]}
-          >
-            {side === 'local' ? TOP_LEVEL_LABELS.local : '/'}
-          </Text>
-        )}
-        {segments.map((segment, index) => {
-          const isCurrent = index === segments.length - 1;
-          return (
-            <Pressable
-              key={index}
-              role="button"
-              aria-label={isCurrent ? `Current folder, ${segment}` : `Go to ${segment}`}
-              disabled={isCurrent}
-              onPress={() => openAncestor(index + 1)}
-              style={({ pressed }) => [styles.crumb, pressed && styles.pressed]}
+      <View style={styles.fill}>
+        <ScrollView
+          ref={scrollViewRef}
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          onContentSizeChange={scrollToEnd}
+          onLayout={scrollToEnd}
+          onScroll={({ nativeEvent }) => setIsOverflowing(nativeEvent.contentOffset.x > 1)}
+          scrollEventThrottle={16}
+          contentContainerStyle={styles.crumbs}
+        >
+          {path === '/' && (
+            <Text
+              variant="mono"
+              maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
+              style={[styles.text, styles.current]}
             >
-              <Text
-                variant="mono"
-                color="textTertiary"
-                numberOfLines={1}
-                maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
-                style={styles.text}
+              {side === 'local' ? TOP_LEVEL_LABELS.local : '/'}
+            </Text>
+          )}
+          {segments.map((segment, index) => {
+            const isCurrent = index === segments.length - 1;
+            return (
+              <Pressable
+                key={index}
+                role="button"
+                aria-label={isCurrent ? `Current folder, ${segment}` : `Go to ${segment}`}
+                disabled={isCurrent}
+                onPress={() => openAncestor(index + 1)}
+                style={({ pressed }) => [styles.crumb, pressed && styles.pressed]}
               >
-                {index === 0 && side === 'local' ? '' : '/ '}
                 <Text
                   variant="mono"
-                  color={isCurrent ? 'textPrimary' : 'textTertiary'}
+                  color="textTertiary"
+                  numberOfLines={1}
                   maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
-                  style={[styles.text, isCurrent && styles.current]}
+                  style={styles.text}
                 >
-                  {segment}
+                  {'/ '}
+                  <Text
+                    variant="mono"
+                    color={isCurrent ? 'textPrimary' : 'textTertiary'}
+                    maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
+                    style={[styles.text, isCurrent && styles.current]}
+                  >
+                    {segment}
+                  </Text>
                 </Text>
-              </Text>
-            </Pressable>
-          );
-        })}
-      </ScrollView>
-    </>
+              </Pressable>
+            );
+          })}
+        </ScrollView>
+        {isOverflowing && <EdgeFade edge="left" style={styles.fade} />}
+      </View>
+    </View>
   );
 }
 
 const ROOT_HIT_SLOP = { right: spacing.tiny };
 
 const styles = StyleSheet.create({
+  breadcrumb: { flex: 1, flexDirection: 'row' },
   root: { paddingLeft: spacing.gutter },
-  scrollView: { flex: 1 },
+  fill: { flex: 1 },
+  fade: { right: 'auto', width: spacing.section },
   crumbs: { alignItems: 'center' },
   crumb: { minHeight: sizes.touchTarget, justifyContent: 'center', paddingRight: 7 },
   text: { fontSize: 13 },

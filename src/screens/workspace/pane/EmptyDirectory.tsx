@@ -47,7 +47,7 @@ export function EmptyDirectory({ controller }: { controller: PaneController }): 
     }
     return {
       title: 'This folder is empty',
-      message: `Files that you ${side === 'local' ? 'download' : 'upload'} now land here.`,
+      message: `${side === 'local' ? 'Downloads' : 'Uploads'} land here while it is open.`,
       action: {
         label: 'Create a folder',
         onPress: () => path !== null && controller.showSheet({ type: 'newDirectory', parentPath: path }),

@@ -44,6 +44,7 @@ export const FileRow = memo(function FileRow({ controller, entry }: FileRowProps
 
   const rowProps = {
     accessibilityLabel: [name, description, sizeText, subtitle].filter(Boolean).join(', '),
+    testID: 'file-row',
     minHeight: sizes.fileRow,
     leading: (
       <View style={styles.leading}>

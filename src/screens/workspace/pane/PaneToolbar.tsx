@@ -6,7 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { MenuButton } from '@/components/ui/Menu';
 import { SearchField } from '@/components/ui/SearchField';
-import { colors, spacing } from '@/constants/theme';
+import { colors, sizes, spacing } from '@/constants/theme';
 import { useAppStore } from '@/hooks/useApp';
 import { useDisconnect } from '@/hooks/useDisconnect';
 import type { MenuItem } from '@/services/Services';
@@ -54,6 +54,7 @@ function DirectoryTools({ controller }: PaneToolbarProps): ReactElement {
       <MenuButton
         icon="sort"
         accessibilityLabel="Sort"
+        size={sizes.touchTarget}
         variant="plain"
         title="Sort by"
         sections={getSortMenu(settings, updateSettings)}
@@ -61,6 +62,7 @@ function DirectoryTools({ controller }: PaneToolbarProps): ReactElement {
       <MenuButton
         icon="more"
         accessibilityLabel="More"
+        size={sizes.touchTarget}
         variant="plain"
         sections={[
           ...getDirectoryMenu(controller, path, settings, updateSettings),
@@ -114,6 +116,6 @@ const styles = StyleSheet.create({
     borderBottomWidth: StyleSheet.hairlineWidth,
     borderBottomColor: colors.separator,
   },
-  tools: { flexDirection: 'row', paddingRight: 6 },
+  tools: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.tiny },
   filter: { flex: 1, marginLeft: spacing.gutter, marginVertical: spacing.tiny },
 });

@@ -1,11 +1,10 @@
-import { formatBytes, formatCount, formatInteger } from '@/lib/text/format';
+import { formatBytes, formatCount } from '@/lib/text/format';
 import type { PaneState } from '@/stores/workspace/paneStore';
 
-/** Returns "11 items" or, with a filter, "2 of 11 items". Null while the count is unknown. */
+/** Returns "11 items" or, with a filter, "2 items found". Null while the count is unknown. */
 export function formatItemCount({ entries, rows, filterText, isPartial }: PaneState): string | null {
   if (entries === null || isPartial) return null;
-  if (!filterText) return formatCount(rows.length, 'item');
-  return `${formatInteger(rows.length)} of ${formatCount(entries.length, 'item')}`;
+  return `${formatCount(rows.length, 'item')}${filterText ? ' found' : ''}`;
 }
 
 /** Returns "11 items · 38 GB free", or as much of it as is known. */

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
 
 import { Button } from '@/components/ui/Button';
 import { FormGroup } from '@/components/ui/FormGroup';
@@ -64,8 +65,11 @@ function getActions(controller: PaneController, entry: FileEntry): MenuItem[] {
   ];
 }
 
-export function DetailsSheet({ controller, entry, onClose }: DetailsSheetProps): ReactElement {
-  const { side, workspace } = controller;
+export function DetailsSheet({ controller, entry: openedEntry, onClose }: DetailsSheetProps): ReactElement {
+  const { pane, side, workspace } = controller;
+  const entries = useStore(pane, (state) => state.entries);
+  // The listing is newer, and unlike `stat` it has the name of the owner.
+  const entry = entries?.find((listed) => listed.entry.path === openedEntry.path)?.entry ?? openedEntry;
   const { kind, mode, path, size } = entry;
   const { category, description } = getFileType(entry);
   const icon = getEntryIcon(category, side);

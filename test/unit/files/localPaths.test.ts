@@ -1,0 +1,23 @@
+import { getLocalRoots, getLocalSegments, resolveLocalPath } from '../../../src/lib/files/localPaths';
+
+const ROOTS = getLocalRoots([{ id: '7f3a', displayName: 'Projects' }]);
+
+it('shows the name of a root in place of its id', () => {
+  expect(getLocalSegments('/7f3a/site', ROOTS)).toEqual(['Projects', 'site']);
+});
+
+it.each([
+  ['Projects/site', '/7f3a/site'],
+  ['/Projects', '/7f3a'],
+  ['~/certs', '/documents/certs'],
+  ['build', '/documents/deploy/build'],
+  ['../..', '/'],
+])('resolves the typed path %j to %j', (text, expectedPath) => {
+  expect(resolveLocalPath(text, '/documents/deploy', ROOTS)).toBe(expectedPath);
+});
+
+it('refuses a path outside the authorised directories', () => {
+  expect(() => resolveLocalPath('/etc/hosts', '/documents', ROOTS)).toThrow(
+    '“etc” is not an authorised folder',
+  );
+});
