@@ -10,6 +10,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { spacing } from '@/constants/theme';
 import { useAndroidBack } from '@/hooks/useAndroidBack';
+import { useAppStore } from '@/hooks/useApp';
 import { useBottomInset } from '@/hooks/useBottomInset';
 import { usernameSchema } from '@/lib/profiles/profileRules';
 import { type ImportCandidate, type ImportPlan, isUsernameNeeded } from '@/lib/profiles/sshConfig/planImport';
@@ -38,6 +39,7 @@ export function HostSelectionStep({
   );
   const [username, setUsername] = useState('');
   const [isImporting, setIsImporting] = useState(false);
+  const showError = useAppStore('dialogs', (state) => state.showError);
   const paddingBottom = useBottomInset() + spacing.section;
   useAndroidBack(true, onBack);
 
@@ -55,7 +57,10 @@ export function HostSelectionStep({
 
   function importSelection(): void {
     setIsImporting(true);
-    void onImport(selectedCandidates, username);
+    onImport(selectedCandidates, username).catch((error: unknown) => {
+      setIsImporting(false);
+      void showError('Cannot import these hosts', error);
+    });
   }
 
   const listHeader = (

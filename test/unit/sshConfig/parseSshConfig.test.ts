@@ -151,6 +151,13 @@ describe('limits', () => {
     expect(() => parseSshConfig('#é'.repeat(MAX_CONFIG_BYTES / 2))).toThrow('over 1 MB');
   });
 
+  test('leaves out a section whose pattern is longer than any host name', () => {
+    expect(parseLines(`Host ${'a'.repeat(256)}`, 'Host db')).toMatchObject({
+      entries: [{ alias: 'db' }],
+      warnings: [expect.stringContaining('is not valid')],
+    });
+  });
+
   test('refuses binary content', () => {
     expect(() => parseSshConfig('PK\x03\x04\0\0Host web')).toThrow('binary file');
   });

@@ -1,5 +1,10 @@
 import { resolveJumpChain } from '@/lib/profiles/jumpChain';
-import { createImportDrafts, isUsernameNeeded, planImport } from '@/lib/profiles/sshConfig/planImport';
+import {
+  createImportDrafts,
+  isUsernameNeeded,
+  MAX_PROFILE_COUNT,
+  planImport,
+} from '@/lib/profiles/sshConfig/planImport';
 import { formatEndpoint } from '@/lib/ssh/SshTransport';
 import type { ProfileDraft } from '@/lib/storage/records';
 
@@ -77,6 +82,12 @@ describe('createImportDrafts', () => {
     expect(() => importAliases('Host web', ['web'], [], { ...DEFAULTS, username: ' ' })).toThrow(
       'Enter a username',
     );
+  });
+
+  test('refuses more profiles than storage can hold', () => {
+    const profiles = Array.from({ length: MAX_PROFILE_COUNT - 1 }, () => GATE);
+    expect(importAliases('Host web', ['web'], profiles)).toHaveLength(1);
+    expect(() => importAliases('Host web\nProxyJump edge', ['web'], profiles)).toThrow('Select fewer hosts');
   });
 
   test('keeps names unique without regard to case', () => {

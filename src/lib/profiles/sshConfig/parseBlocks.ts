@@ -2,7 +2,7 @@ import { IGNORED_KEYWORDS } from './ignoredKeywords';
 import { parseConfigPort, parseProxyJump } from './parseProxyJump';
 import { type ConfigLine, splitLine } from './splitLine';
 
-/** The longest host name that DNS allows is 253 characters; a path or a jump chain can be longer. */
+const MAX_PATTERN_LENGTH = 255;
 const MAX_VALUE_LENGTH = 1024;
 
 /** The imported options, each with the check of its one value. */
@@ -74,9 +74,10 @@ export function parseBlocks(text: string): { blocks: ConfigBlock[]; warnings: st
     };
 
     if (keyword === 'host') {
-      block = createBlock(index + 1, line.values ?? [], true);
+      const isValid = !!valueText && !line.values?.some((pattern) => pattern.length > MAX_PATTERN_LENGTH);
+      block = createBlock(index + 1, (isValid && line.values) || [], true);
       blocks.push(block);
-      if (!valueText) addWarning('is not valid, so its section was left out');
+      if (!isValid) addWarning('is not valid, so its section was left out');
     } else if (keyword === 'match') {
       block = createBlock(index + 1, valueText === 'all' ? ['*'] : [], false);
       blocks.push(block);

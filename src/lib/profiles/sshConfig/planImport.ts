@@ -10,6 +10,10 @@ import {
   usernameSchema,
 } from '../profileRules';
 import { type ResolvedRoute, resolveRoute, type Route, type RouteHop } from './resolveRoute';
+import { SshConfigError } from './SshConfigError';
+
+/** Android cannot read back a stored value over 2 MB, and a profile takes up to about 400 bytes. */
+export const MAX_PROFILE_COUNT = 4_000;
 
 export interface ImportCandidate extends ResolvedRoute {
   alias: string;
@@ -52,7 +56,7 @@ function indexProfilesByRoute(profiles: ProfileDraft[]): Map<string, ProfileDraf
 function findInvalidValue(route: Route): string | undefined {
   for (const { host, username } of route) {
     if (!hostSchema.safeParse(host).success) return `“${host}” is not a valid host name`;
-    if (!usernameSchema.optional().safeParse(username).success)
+    if (username !== undefined && !usernameSchema.safeParse(username).success)
       return `“${username}” is not a valid username`;
   }
   return undefined;
@@ -80,7 +84,7 @@ export function planImport(text: string, profiles: ProfileDraft[]): ImportPlan {
 
 /**
  * Returns one draft per candidate, followed by a draft for each jump host that is neither saved nor
- * among `candidates`. Throws if a draft would have an invalid host or username.
+ * among `candidates`. Throws if a draft would have an invalid host or username, or exceed MAX_PROFILE_COUNT.
  */
 export function createImportDrafts(
   candidates: ImportCandidate[],
@@ -92,6 +96,9 @@ export function createImportDrafts(
   const jumpHopsByDraft = new Map<ProfileDraft, RouteHop[]>();
 
   function addDraft(hop: RouteHop, jumpHops: RouteHop[]): ProfileDraft {
+    if (profiles.length + jumpHopsByDraft.size >= MAX_PROFILE_COUNT) {
+      throw new SshConfigError('Twinport holds up to 4,000 connections. Select fewer hosts.');
+    }
     const draft: ProfileDraft = {
       id: createUuid(),
       name: createUniqueName(hop.name, names),

@@ -10,6 +10,9 @@ const WHITE_SPACE = /\s/;
 
 /** Follows OpenSSH's argv_split: quotes group, a backslash escapes, and `#` starts a comment between words. */
 function splitValues(text: string): string[] | null {
+  // Most lines have no special character, and the loop below is slow on Hermes.
+  if (!/["'\\#]/.test(text)) return text.match(/\S+/g) ?? [];
+
   const values: string[] = [];
   let value: string | null = null;
   let quote: string | null = null;
