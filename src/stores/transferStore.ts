@@ -3,7 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { Throttle } from '@/lib/concurrency/Throttle';
 import type { TransferRequest } from '@/lib/transfers/createTransfers';
-import { transferTable } from '@/lib/transfers/storedQueue';
+import { transferTable, type StoredQueue } from '@/lib/transfers/storedQueue';
 import {
   addToSummary,
   EMPTY_SUMMARY,
@@ -18,6 +18,7 @@ import type { Services } from '@/services/Services';
 
 import type { CoreStores } from './createCoreStores';
 import { getBackgroundStatus } from './transfers/getBackgroundStatus';
+import { ResumeOnReturn } from './transfers/ResumeOnReturn';
 import { getOrigin, SessionLink } from './transfers/SessionLink';
 
 const SAVE_INTERVAL_MS = 2000;
@@ -48,6 +49,8 @@ export interface TransferState extends TransferGroups {
   /** Resumes the paused transfers, and reconnects for the queued ones. */
   resumeAll(): void;
   answerQuestion(questionId: number, resolution: ConflictResolution, isAppliedToAll: boolean): void;
+  /** Tells the store that the app went to the background or returned. See ResumeOnReturn. */
+  setInBackground(isInBackground: boolean): void;
   /** Reports where transfers landed, at most twice a second. Returns the unsubscribe function. */
   subscribeToDirectoryChanges(listener: (change: DirectoryChange) => void): () => void;
 }
@@ -68,11 +71,16 @@ export function createTransferStore(core: CoreStores, services: Services): Trans
   const directoryListeners = new Set<(change: DirectoryChange) => void>();
   const directoryChanges = new Map<string, DirectoryChange>();
   let idleSummary = EMPTY_SUMMARY;
-  let isLoaded = false;
+  /** Null until `load` has finished. */
+  let savedQueue: StoredQueue | null = null;
   let isBackgroundTaskActive = false;
 
   const saveThrottle = new Throttle(SAVE_INTERVAL_MS, () => {
-    if (isLoaded) void table.save(queue.getStoredQueue());
+    if (!savedQueue) return;
+    const { transfers, cleanups } = queue.getStoredQueue();
+    if (shallow(transfers, savedQueue.transfers) && shallow(cleanups, savedQueue.cleanups)) return;
+    savedQueue = { transfers, cleanups };
+    void table.save(savedQueue);
   });
 
   const notificationThrottle = new Throttle(NOTIFICATION_INTERVAL_MS, () => {
@@ -101,6 +109,7 @@ export function createTransferStore(core: CoreStores, services: Services): Trans
     },
   });
   const sessionLink = new SessionLink(core, queue);
+  const resumeOnReturn = new ResumeOnReturn(core.sessions, queue, resumeTransfers);
 
   function publishTransfers(): void {
     const transfers = queue.getTransfers();
@@ -157,7 +166,7 @@ export function createTransferStore(core: CoreStores, services: Services): Trans
       queue.updateSettings(core.settings.getState().settings);
       queue.restore(storedQueue);
       sessionLink.addConnections();
-      isLoaded = true;
+      savedQueue = storedQueue;
     },
 
     enqueue(request: TransferRequest): string[] {
@@ -183,6 +192,8 @@ export function createTransferStore(core: CoreStores, services: Services): Trans
     resumeAll: () => runCommand(() => resumeTransfers([...get().activeIds, ...get().queuedIds])),
     answerQuestion: (questionId, resolution, isAppliedToAll) =>
       queue.answerQuestion(questionId, resolution, isAppliedToAll),
+
+    setInBackground: (isInBackground) => runCommand(() => resumeOnReturn.setInBackground(isInBackground)),
 
     subscribeToDirectoryChanges(listener): () => void {
       directoryListeners.add(listener);

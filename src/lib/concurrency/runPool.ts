@@ -1,9 +1,9 @@
 import { throwIfAborted } from '../errors';
 
 export interface PoolOptions<T> {
-  /** The largest total weight of the tasks that run at once. */
+  /** The largest total weight of the tasks that run at once. One task may always run. */
   capacity: number;
-  /** Defaults to 1. Must not exceed `capacity`. */
+  /** Defaults to 1. */
   getWeight?: (item: T) => number;
   signal?: AbortSignal;
 }
@@ -32,7 +32,7 @@ export function runPool<T>(
       while (errors.length === 0 && nextIndex < items.length) {
         const item = items[nextIndex] as T;
         const weight = getWeight?.(item) ?? 1;
-        if (runningWeight + weight > capacity) return;
+        if (runningCount > 0 && runningWeight + weight > capacity) return;
         nextIndex += 1;
         runningCount += 1;
         runningWeight += weight;

@@ -6,8 +6,9 @@ export function getPartialName(tag: string, index: number): string {
   return `${PREFIX}${tag}-${index}${PARTIAL_SUFFIX}`;
 }
 
-export function isPartialName(name: string, tag: string): boolean {
-  return name.startsWith(`${PREFIX}${tag}-`) && name.endsWith(PARTIAL_SUFFIX);
+/** Without `tag`, it accepts the partial files of any writer. */
+export function isPartialName(name: string, tag: string = ''): boolean {
+  return name.startsWith(`${PREFIX}${tag}`) && name.endsWith(PARTIAL_SUFFIX);
 }
 
 /** Returns the path of a complete partial file that no clean-up may remove. */

@@ -7,6 +7,7 @@ import { getParentPath, isEntryName, isWithinPath, joinPath } from './paths';
 
 /** Each listing holds a handle on the server. */
 const MAX_CONCURRENT_LISTINGS = 64;
+const MAX_CONCURRENT_SECOND_ATTEMPTS = 4;
 
 export interface TreeNode {
   /** The name in the parent directory. */
@@ -52,7 +53,7 @@ export async function walkTree(
   { signal, isFollowingLinks = false, onProgress }: WalkOptions = {},
 ): Promise<TreeNode[]> {
   const nodes: TreeNode[] = [];
-  const visits: Visit[] = [];
+  let visits: Visit[] = [];
 
   function addNode(entry: FileEntry, parent: TreeNode | null, isBelowLink: boolean): void {
     const node = { name: entry.name, entry, parent };
@@ -64,25 +65,35 @@ export async function walkTree(
 
   async function visitNode(visit: Visit): Promise<void> {
     const { node } = visit;
-    const isLink = node.entry.kind === 'symlink';
-    if (isLink) node.entry = await resolveLink(fileSystem, visit);
+    if (node.entry.kind === 'symlink') {
+      node.entry = await resolveLink(fileSystem, visit);
+      visit.isBelowLink ||= node.parent !== null;
+    }
     if (node.entry.kind !== 'dir') return;
-    const isBelowLink = visit.isBelowLink || (isLink && node.parent !== null);
     for (const entry of await fileSystem.listDir(node.entry.path, { signal })) {
       // The walk feeds writes and deletes, so it does not rely on the listing's own filter.
       if (!isEntryName(entry.name)) continue;
-      addNode({ ...entry, path: joinPath(node.entry.path, entry.name) }, node, isBelowLink);
+      addNode({ ...entry, path: joinPath(node.entry.path, entry.name) }, node, visit.isBelowLink);
     }
     onProgress?.(nodes.length - roots.length);
   }
 
+  function runVisits(capacity: number, refusedVisits?: Visit[]): Promise<void> {
+    return runPool(visits, { capacity, signal }, (visit) =>
+      visitNode(visit).catch((error: unknown) => {
+        if (!isEntryError(error)) throw error;
+        if (refusedVisits && error.reason === 'failure') refusedVisits.push(visit);
+        else visit.node.error = error;
+      }),
+    );
+  }
+
   for (const root of roots) addNode(root, null, false);
-  await runPool(visits, { capacity: MAX_CONCURRENT_LISTINGS, signal }, (visit) =>
-    visitNode(visit).catch((error: unknown) => {
-      if (!isEntryError(error)) throw error;
-      visit.node.error = error;
-    }),
-  );
+  // A server that is out of handles answers with a failure without a reason, so that gets a second attempt.
+  const refusedVisits: Visit[] = [];
+  await runVisits(MAX_CONCURRENT_LISTINGS, refusedVisits);
+  visits = refusedVisits;
+  await runVisits(MAX_CONCURRENT_SECOND_ATTEMPTS);
   throwIfAborted(signal);
   return nodes;
 }

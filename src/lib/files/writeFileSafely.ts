@@ -26,6 +26,8 @@ export interface SafeWriteRequest {
   partial?: PartialFile;
   modifiedAt?: number;
   signal?: AbortSignal;
+  /** Runs the step that holds the source and the partial file open. */
+  limitOpenFiles?: <T>(task: () => Promise<T>) => Promise<T>;
   /** Called before a partial file is created, and as it grows. After a failure the caller removes it. */
   onPartial: (partial: PartialFile) => void;
   /** Runs when the partial file is complete. Rejects to prevent the commit. */
@@ -133,11 +135,11 @@ async function stageContent(
  * owner of an existing file survive, and so does a symlink to it. Resolves with the number of bytes.
  */
 export async function writeFileSafely(fileSystem: FileSystem, request: SafeWriteRequest): Promise<number> {
-  const { existing, content, partialName, modifiedAt, signal } = request;
+  const { existing, content, partialName, modifiedAt, signal, limitOpenFiles = (task) => task() } = request;
   const target = existing && (await resolveTarget(fileSystem, existing));
   const path = target?.path ?? request.path;
   try {
-    const partial = await stageContent(fileSystem, request, target);
+    const partial = await limitOpenFiles(() => stageContent(fileSystem, request, target));
     if (partial) await request.verify?.(partial);
     throwIfAborted(signal);
     if (partial) {

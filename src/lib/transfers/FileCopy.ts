@@ -97,11 +97,11 @@ export class FileCopy {
   }
 
   private async writeFile(name: string, existing: FileEntry | null): Promise<void> {
-    const { context, pending } = this;
+    const { pending } = this;
     if (pending.partial && !isSameVersion(pending.partial.source, this.source)) await this.restart();
     for (let restartCount = 0; ; restartCount += 1) {
       try {
-        return this.countFinalSize(await context.limitOpenFiles(() => this.writeOnce(name, existing)));
+        return this.countFinalSize(await this.writeOnce(name, existing));
       } catch (error) {
         if (!(error instanceof SourceChangedError)) throw error;
         this.source = error.entry;
@@ -130,6 +130,7 @@ export class FileCopy {
       // A provider that does not know the date reports 0.
       modifiedAt: source.modifiedAt > 0 ? source.modifiedAt : undefined,
       signal: context.signal,
+      limitOpenFiles: context.limitOpenFiles,
       onPartial: (partial) => {
         pending.partial = { ...partial, source: version };
         context.report.measureBytes(Math.max(0, partial.offset - this.countedBytes));

@@ -6,7 +6,7 @@ import { getPartialName } from '../files/partialNames';
 import type { PlanItem } from './planTransfer';
 
 /** Omitted items make the checksum differ, so the next run examines every file again. */
-const MAX_STORED_ITEM_COUNT = 300;
+const MAX_STORED_ITEM_COUNT = 400;
 
 const versionSchema = z.object({ size: z.number(), modifiedAt: z.number() });
 

@@ -17,6 +17,8 @@ export interface RunContext {
   signal: AbortSignal;
   /** Bounds the open files of all transfers together. */
   limitOpenFiles: LimitFunction;
+  /** The number of transfers that share the buffer memory. At least 1. */
+  getRunningCount(): number;
   /** The answer that applies to all of this transfer, or else the setting. */
   getConflictPolicy(): TransferSettings['conflictPolicy'];
   /** Rejects with a CancelledError if `signal` aborts before the user answers. */

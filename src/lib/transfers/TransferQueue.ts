@@ -128,10 +128,12 @@ export class TransferQueue {
     this.changeJobs(ids, canPause, (job) => job.setStatus('paused'));
   }
 
+  /** A resumed transfer keeps its position in the queue. */
   resume(ids: readonly string[]): void {
-    this.changeJobs(ids, canResume, (job) => this.requeueJob(job));
+    this.changeJobs(ids, canResume, (job) => job.setStatus('queued'));
   }
 
+  /** A retried transfer goes to the end of the queue. */
   retry(ids: readonly string[]): void {
     this.changeJobs(ids, canRetry, (job) => {
       this.discardPartialFiles(job);
@@ -139,7 +141,9 @@ export class TransferQueue {
       // Nothing is continued, so a host key that the user has trusted since is acceptable.
       const server = this.connections.get(job.transfer.sessionProfileId)?.server;
       if (server && isSameEndpoint(server, job.transfer.server)) job.transfer = { ...job.transfer, server };
-      this.requeueJob(job);
+      job.setStatus('queued');
+      this.jobs.delete(job.transfer.id);
+      this.jobs.set(job.transfer.id, job);
     });
   }
 
@@ -215,12 +219,6 @@ export class TransferQueue {
     this.scheduleJobs();
   }
 
-  private requeueJob(job: Job): void {
-    job.setStatus('queued');
-    this.jobs.delete(job.transfer.id);
-    this.jobs.set(job.transfer.id, job);
-  }
-
   private discardPartialFiles(job: Job): void {
     const cleanup = createCleanup(job.transfer, job.journal);
     if (cleanup) this.cleaner.addCleanup(cleanup, job.run?.done);
@@ -282,6 +280,7 @@ export class TransferQueue {
       report,
       signal,
       limitOpenFiles: this.limitOpenFiles,
+      getRunningCount: () => this.activeJobs.size,
       getConflictPolicy: () => job.conflictResolution ?? this.settings.conflictPolicy,
       askUser: (conflict, askSignal) => {
         const canApplyToAll =

@@ -2,6 +2,7 @@ import { runPool } from '../concurrency/runPool';
 import { isEntryError } from '../files/entryLookup';
 import type { FileError } from '../files/FileError';
 import type { FileEntry, FileSystem } from '../files/FileSystem';
+import { isPartialName } from '../files/partialNames';
 import { joinPath } from '../files/paths';
 import { walkTree, type TreeNode } from '../files/walkTree';
 import { getSourceDirectory, getSourceNames, type Transfer } from './Transfer';
@@ -28,6 +29,11 @@ export function getItemSize({ node }: PlanItem): number {
   return node.entry.kind === 'file' ? node.entry.size : 0;
 }
 
+/** The partial file of another transfer is not copied along with its directory. */
+function isUserData({ name, entry, parent }: TreeNode): boolean {
+  return parent === null || entry.kind !== 'file' || !isPartialName(name);
+}
+
 /** Walks the source of `transfer`. */
 export async function planTransfer(
   source: FileSystem,
@@ -46,7 +52,8 @@ export async function planTransfer(
   });
 
   const paths = new Map<TreeNode | null, string>();
-  const items = (await walkTree(source, roots, { signal, isFollowingLinks: true })).map((node) => {
+  const nodes = await walkTree(source, roots, { signal, isFollowingLinks: true });
+  const items = nodes.filter(isUserData).map((node) => {
     const path = node.parent ? `${paths.get(node.parent)}/${node.name}` : node.name;
     if (node.entry.kind === 'dir') paths.set(node, path);
     return { path, node };

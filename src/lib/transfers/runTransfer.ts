@@ -1,6 +1,7 @@
 import { runPool } from '../concurrency/runPool';
 import { ConnError } from '../errors';
 import { isEntryError } from '../files/entryLookup';
+import { isFileError } from '../files/FileError';
 import type { FileEntry } from '../files/FileSystem';
 import { IncompleteFileError } from '../files/overwriteInPlace';
 import { getBaseName } from '../files/paths';
@@ -11,16 +12,25 @@ import { getItemSize, planTransfer, type Plan, type PlanItem } from './planTrans
 import type { RunContext } from './RunContext';
 import { getDestinationDirectory } from './Transfer';
 
+const KIB = 1024;
+const MIB = 1024 * KIB;
+
 /**
- * A file weighs its size, within these bounds. So 128 small files hide each other's round trips,
- * while 4 large ones, which each fill the link, are the most that share it.
+ * The buffer memory that the running transfers share. A file weighs what it can hold in buffers, so
+ * up to 256 small files or 16 photos hide each other's round trips. A huge file fills the link alone.
  */
-const MIN_ITEM_WEIGHT = 64 * 1024;
-const MAX_ITEM_WEIGHT = 2 * 1024 * 1024;
-const POOL_CAPACITY = 8 * 1024 * 1024;
+const BUFFER_BYTES = 32 * MIB;
+const MIN_FILE_WEIGHT = 128 * KIB;
+const MAX_FILE_WEIGHT = 2 * MIB;
+const HUGE_FILE_BYTES = 32 * MIB;
+const HUGE_FILE_WEIGHT = BUFFER_BYTES / 4;
+const MAX_CONCURRENT_SECOND_ATTEMPTS = 4;
 
 function getItemWeight(item: PlanItem): number {
-  return Math.min(MAX_ITEM_WEIGHT, Math.max(MIN_ITEM_WEIGHT, getItemSize(item)));
+  const size = getItemSize(item);
+  return size >= HUGE_FILE_BYTES
+    ? HUGE_FILE_WEIGHT
+    : Math.min(MAX_FILE_WEIGHT, Math.max(MIN_FILE_WEIGHT, size));
 }
 
 function isFile({ node }: PlanItem): boolean {
@@ -56,10 +66,26 @@ class PlanCopy {
     this.countTotals();
     for (const { path, error } of this.plan.failures) report.addFailure(path, error);
     await this.tree.openRoot();
-    await runPool(this.plan.items, { capacity: POOL_CAPACITY, getWeight: getItemWeight, signal }, (item) =>
+    const refusedItems = await this.copyAllItems();
+    await runPool(refusedItems, { capacity: MAX_CONCURRENT_SECOND_ATTEMPTS, signal }, (item) =>
       this.copyItem(item).catch((error: unknown) => this.handleError(item, error)),
     );
     await this.tree.restoreModifiedTimes();
+  }
+
+  /** Returns the items that met a failure without a reason, which is how a server refuses too many open files. */
+  private async copyAllItems(): Promise<PlanItem[]> {
+    const { signal, getRunningCount } = this.context;
+    const { items } = this.plan;
+    const refusedItems = new Set<PlanItem>();
+    const getWeight = (item: PlanItem): number => getItemWeight(item) * getRunningCount();
+    await runPool(items, { capacity: BUFFER_BYTES, getWeight, signal }, (item) =>
+      this.copyItem(item).catch((error: unknown) => {
+        if (isFileError(error, 'failure') && items.length > 1) refusedItems.add(item);
+        else this.handleError(item, error);
+      }),
+    );
+    return items.filter((item) => refusedItems.has(item));
   }
 
   private checkSettledItems(): void {

@@ -4,9 +4,10 @@ import { removeTree } from '../../../src/lib/files/removeTree';
 import { countTreeItems } from '../../../src/lib/files/walkTree';
 import { hashTree } from '../../support/servers/hashTree';
 import { findProgram, runProgram } from '../../support/servers/programs';
+import { startOpenSshServer } from '../../support/servers/startOpenSshServer';
 import { DIRECTIONS } from '../../support/transfers/QueueFixture';
 import { setUpSshdFixtures } from '../../support/transfers/SshdFixture';
-import { createBytes, hashBytes, MIB } from '../../support/transfers/testData';
+import { createBytes, createNames, hashBytes, MIB } from '../../support/transfers/testData';
 
 const FOUR_GIB = 4096 * MIB;
 const UNUSUAL_NAMES = [
@@ -156,5 +157,24 @@ describe.each(['remote', 'local'] as const)('deleting %s links', (sideName) => {
     await removeTree(fileSystem, `${side.path}/site`);
 
     expect([await side.listNames(), await side.listNames('shared')]).toEqual([['shared'], ['kept']]);
+  });
+});
+
+describe('a server that allows few open files', () => {
+  const createLimitedFixture = setUpSshdFixtures(() => {
+    const sftpServerPath = findProgram('sftp-server', 'openssh-sftp-server');
+    return startOpenSshServer({ sftpCommand: `ulimit -n 24; ${sftpServerPath}` });
+  });
+
+  it.each(DIRECTIONS)('completes the %s of a wide tree', async (direction) => {
+    const fixture = await createLimitedFixture(direction);
+    for (const name of createNames(100)) await fixture.source.addFile(`site/${name}.d/${name}`);
+
+    expect(await fixture.runTransfer('site')).toMatchObject({
+      status: 'completed',
+      doneFileCount: 100,
+      notes: [],
+    });
+    expect(await hashTree(fixture.destination.diskPath)).toBe(await hashTree(fixture.source.diskPath));
   });
 });

@@ -1,6 +1,7 @@
 import { ROOT_ACCOUNT } from '../../../dev/fakes/MemoryTree';
 import { FileError } from '../../../src/lib/files/FileError';
 import type { FileEntry } from '../../../src/lib/files/FileSystem';
+import { getPartialName } from '../../../src/lib/files/partialNames';
 import { MAX_NOTE_COUNT } from '../../../src/lib/transfers/Transfer';
 import { createQueueFixture, DIRECTIONS } from '../../support/transfers/QueueFixture';
 import { createNames } from '../../support/transfers/testData';
@@ -72,6 +73,15 @@ describe.each(DIRECTIONS)('a directory %s', (direction) => {
     expect(notes).toHaveLength(MAX_NOTE_COUNT);
     expect(notes[0]).toMatchObject({ type: 'failed', path: 'site/z' });
     expect(noteCounts).toMatchObject({ failed: 1, skipped: 500 });
+  });
+
+  it('leaves out the partial file of another transfer', async () => {
+    const fixture = await createQueueFixture(direction);
+    fixture.source.addFile(`site/${getPartialName('0123456789ab', 0)}`);
+
+    await fixture.runTransfer('site');
+
+    expect(fixture.destination.listPaths()).toEqual(['site/']);
   });
 
   it('delivers to a directory that cannot be listed', async () => {

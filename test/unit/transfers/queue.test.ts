@@ -41,15 +41,24 @@ describe('scheduling', () => {
     expect(queue.getTransfer(ids[1]!)).toMatchObject({ status: 'running', doneBytes: MIB });
   });
 
-  it('gives the slot of a paused transfer to the next, and queues it last on resume', async () => {
+  it('gives the slot of a paused transfer to the next, and starts it first again after a resume', async () => {
     const { fixture, queue, ids } = await startFourDownloads();
     queue.pause([ids[0]!]);
     expect(fixture.getStatuses()).toEqual(['paused', 'running', 'running', 'queued']);
 
     queue.resume([ids[0]!]);
+    expect(fixture.getStatuses()).toEqual(['queued', 'running', 'running', 'queued']);
+    fixture.server.releaseStreams('b.bin');
+    await flushPromises();
 
+    expect(fixture.getStatuses()).toEqual(['running', 'completed', 'running', 'queued']);
+  });
+
+  it('queues a retried transfer last', async () => {
+    const { queue, ids } = await startFourDownloads();
+    queue.cancel([ids[0]!]);
+    queue.retry([ids[0]!]);
     expect(queue.getTransfers().map(getTransferName)).toEqual(['b.bin', 'c.bin', 'd.bin', 'a.bin']);
-    expect(queue.getTransfer(ids[0]!)?.status).toBe('queued');
   });
 
   it('fails running transfers on a lost connection, while queued ones wait for the next', async () => {

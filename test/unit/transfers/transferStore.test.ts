@@ -1,11 +1,10 @@
 import { FakeDevice } from '../../../dev/fakes/FakeDevice';
 import { CHANGED_HOST_KEY } from '../../../dev/fakes/FakeServer';
 import type { FileEntry } from '../../../src/lib/files/FileSystem';
-import type { SshProfile } from '../../../src/lib/ssh/SshTransport';
 import { transferTable } from '../../../src/lib/transfers/storedQueue';
 import type { Services } from '../../../src/services/Services';
-import { createCoreStores, loadCoreStores } from '../../../src/stores/createCoreStores';
 import { createTransferStore, selectTransfer } from '../../../src/stores/transferStore';
+import { startCoreStores } from '../../support/stores/startCoreStores';
 import { createBytes, createNames, hashBytes, KIB, MIB } from '../../support/transfers/testData';
 
 const HOST = 'srv.example.test';
@@ -16,11 +15,8 @@ let device: FakeDevice;
 let server: ReturnType<FakeDevice['network']['addServer']>;
 
 async function startApp() {
-  const createTransport = (profile: SshProfile) => device.network.createTransport(profile);
-  const services = { ...device, createTransport } as unknown as Services;
-  const core = createCoreStores(services);
-  const store = createTransferStore(core, services);
-  await loadCoreStores(core);
+  const core = await startCoreStores(device);
+  const store = createTransferStore(core, device as unknown as Services);
   await store.getState().load();
   return { core, store, getTransfer: (id: string) => selectTransfer(store.getState(), id)! };
 }
@@ -222,6 +218,35 @@ describe('sessions', () => {
   });
 });
 
+describe('a return from the background', () => {
+  it.each(['before', 'after'])('continues a transfer whose connection is found dead %s it', async (time) => {
+    const { store, id, getTransfer } = await startDownloads('a.bin');
+    store.getState().setInBackground(true);
+    if (time === 'before') server.dropConnections();
+    await jest.advanceTimersByTimeAsync(600_000);
+    expect(server.connections.size).toBe(time === 'before' ? 0 : 1);
+
+    store.getState().setInBackground(false);
+    if (time === 'after') server.dropConnections();
+    await finishStreams();
+
+    expect(getTransfer(id).status).toBe('completed');
+  });
+
+  it.each(['a much later loss', 'a disconnect by the user'])('does not reconnect after %s', async (event) => {
+    const { core, store, id, getTransfer } = await startDownloads('a.bin');
+    store.getState().setInBackground(true);
+    store.getState().setInBackground(false);
+
+    if (event === 'a much later loss') await jest.advanceTimersByTimeAsync(60_000);
+    else core.sessions.getState().disconnect(PROFILE_ID);
+    server.dropConnections();
+    await finishStreams();
+
+    expect([getTransfer(id).status, server.connections.size]).toEqual(['failed', 0]);
+  });
+});
+
 describe('storage', () => {
   it('continues after the app was killed', async () => {
     const { id } = await startDownloads('a.bin');
@@ -237,6 +262,12 @@ describe('storage', () => {
 
     expect(device.localFileSystem.tree.listNames('/documents')).toEqual(['a.bin']);
     expect(hashBytes(device.localFileSystem.tree.readBytes('/documents/a.bin'))).toBe(hashBytes(CONTENT));
+  });
+
+  it('writes nothing while there are no transfers', async () => {
+    const { core } = await startApp();
+    await core.sessions.getState().connect(PROFILE_ID);
+    expect(device.keyValueStore.items.has(transferTable.key)).toBe(false);
   });
 
   it('writes progress at most every 2 s', async () => {
