@@ -20,20 +20,32 @@ export async function logIn(
   let pinnedKeyBlob: Buffer | undefined;
   let acceptedHostKey: HostKey | undefined;
   let verification: Promise<void> | undefined;
+  let timeoutMs = timeouts.connectMs;
+  let pendingCallbackCount = 0;
+  let hasEnded = false;
   let timer: ReturnType<typeof setTimeout> | undefined;
 
-  function startTimeout(): void {
-    const reason = `No response within ${timeouts.connectMs / 1000} s`;
-    timer = setTimeout(() => closeConnection(createTimeoutError(hop, reason)), timeouts.connectMs);
+  function restartTimeout(): void {
+    clearTimeout(timer);
+    if (pendingCallbackCount > 0 || hasEnded) return;
+    const reason = `No response within ${timeoutMs / 1000} s`;
+    timer = setTimeout(() => closeConnection(createTimeoutError(hop, reason)), timeoutMs);
+  }
+
+  function extendTimeout(): void {
+    timeoutMs = timeouts.approvalMs;
+    restartTimeout();
   }
 
   /** Runs a callback with the timeout stopped. Rejects if the connection closes first. */
   async function runCallback<T>(getResult: () => Promise<T>): Promise<T> {
+    pendingCallbackCount += 1;
     clearTimeout(timer);
     const result = await connection.request<T>((callback) => {
       getResult().then((value) => callback(null, value), closeConnection);
     });
-    startTimeout();
+    pendingCallbackCount -= 1;
+    restartTimeout();
     return result;
   }
 
@@ -70,16 +82,23 @@ export async function logIn(
     verification ??= verifyHostKey();
     verification
       .then(() => authenticator.chooseRequest(acceptedMethods, isPartialSuccess))
-      .then(sendRequest)
+      .then((request) => {
+        if (request.type === 'keyboard-interactive') extendTimeout();
+        sendRequest(request);
+      })
       .catch(closeConnection);
   };
 
-  client.on('banner', (text) => acceptedHostKey && options.onBanner?.(text, hop));
+  client.on('banner', (text) => {
+    extendTimeout();
+    // The text of a server that is not verified yet must not reach the user.
+    verification?.then(() => options.onBanner?.(text, hop)).catch(closeConnection);
+  });
   client.on('change password', (prompt) =>
     closeConnection(createAuthError(hop, 'password', `The password has expired: ${prompt}`)),
   );
 
-  startTimeout();
+  restartTimeout();
   try {
     options.onStep?.('connecting', hop);
     await connection.start(
@@ -95,6 +114,7 @@ export async function logIn(
     if (!acceptedHostKey) throw createOutOfOrderError();
     return acceptedHostKey;
   } finally {
+    hasEnded = true;
     clearTimeout(timer);
     authenticator.eraseSecrets();
   }

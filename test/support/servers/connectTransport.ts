@@ -8,6 +8,7 @@ import type {
   SshProfile,
   SshTransport,
 } from '../../../src/lib/ssh/SshTransport';
+import { DEFAULT_TIMEOUTS, type Timeouts } from '../../../src/lib/ssh/timeouts';
 
 /** A server and the credential that it accepts. */
 export type LoginTarget = SshEndpoint & ({ userKey: { privateKey: string } } | { password: string });
@@ -16,6 +17,7 @@ export interface ConnectOverrides extends Partial<ConnectOptions> {
   /** For example the `port` of a link proxy. */
   profile?: Partial<SshProfile>;
   onHostKey?: HostKeyCallback;
+  timeouts?: Partial<Timeouts>;
 }
 
 export function createProfile(
@@ -39,9 +41,9 @@ export function createConnectOptions(target: LoginTarget): ConnectOptions {
 /** Resolves with the production transport, logged in to `target`. It accepts any host key by default. */
 export async function connectTransport(
   target: LoginTarget,
-  { profile, onHostKey = async () => {}, ...options }: ConnectOverrides = {},
+  { profile, onHostKey = async () => {}, timeouts, ...options }: ConnectOverrides = {},
 ): Promise<SshTransport> {
-  const transport = createSsh2Transport(createNodeSocket);
+  const transport = createSsh2Transport(createNodeSocket, { ...DEFAULT_TIMEOUTS, ...timeouts });
   await transport.connect(createProfile(target, profile), onHostKey, {
     ...createConnectOptions(target),
     ...options,

@@ -20,7 +20,7 @@ export function createShapedPipe({ roundTripMs = 0, bitsPerSecond = Infinity }: 
   const maxPartSize = Math.ceil(bytesPerMs * MAX_PART_DURATION_MS);
   const queue: { dueTime: number; deliver: () => void }[] = [];
   let idleTime = 0;
-  let timer: NodeJS.Timeout | undefined;
+  let timer: ReturnType<typeof setTimeout> | undefined;
   let isClosed = false;
 
   function deliverDueParts(): void {

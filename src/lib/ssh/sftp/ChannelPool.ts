@@ -10,12 +10,19 @@ import { openSftpChannel, type SftpChannel } from './SftpChannel';
 const MAX_STRIPE_COUNT = 9;
 /** What one channel downloads per round trip: ssh2 refills its 2 MiB window when half is used. */
 const BYTES_PER_STRIPE = 1024 * 1024;
+const MIN_STRIPED_BYTES = 128 * 1024;
 const STRIPE_IDLE_TIMEOUT_MS = 15_000;
 /** A server frees the session of a closed channel only after its process has exited. */
 const REFUSAL_RETRY_DELAY_MS = 300;
 
-/** Resolves with null if the server refused the channel. */
-export type StripeSlot = Promise<SftpChannel | null>;
+export interface StripeSlot {
+  /** Resolves with null if the server refused the channel. */
+  opening: Promise<SftpChannel | null>;
+  /** Set once the channel is open. */
+  channel: SftpChannel | null;
+}
+
+const UNUSABLE_SLOT: StripeSlot = { opening: Promise.resolve(null), channel: null };
 
 function isStartError(error: unknown): error is ConnError {
   return error instanceof ConnError && error.code === 'PROTOCOL';
@@ -66,13 +73,15 @@ export class ChannelPool {
    * Returns the stripe channels for a transfer of `byteCount` bytes, in round-robin order. Only OpenSSH
    * is striped, because servers on object storage do not support several handles on one file.
    */
-  getStripeSlots(byteCount: number): StripeSlot[] {
-    const count = this.connection.isOpenSsh ? Math.floor(byteCount / BYTES_PER_STRIPE) : 0;
+  getStripeSlots(byteCount: number, budgetLimit: number): StripeSlot[] {
+    if (!this.connection.isOpenSsh || byteCount < MIN_STRIPED_BYTES) return [];
+    // On a link that one channel cannot fill, many smaller files at once need stripes as well.
+    const count = Math.max(Math.floor(byteCount / BYTES_PER_STRIPE), budgetLimit > BYTES_PER_STRIPE ? 1 : 0);
     if (count > 0) this.restartIdleTimer();
     return Array.from({ length: Math.min(count, MAX_STRIPE_COUNT) }, () => {
       const index = this.nextStripeIndex;
       this.nextStripeIndex = (index + 1) % MAX_STRIPE_COUNT;
-      return (this.stripeSlots[index] ??= openSftpChannel(this.connection).catch(() => null));
+      return (this.stripeSlots[index] ??= this.openStripeSlot());
     });
   }
 
@@ -92,6 +101,17 @@ export class ChannelPool {
         }
       }
     });
+  }
+
+  private openStripeSlot(): StripeSlot {
+    const slot: StripeSlot = {
+      opening: openSftpChannel(this.connection).then(
+        (channel) => (slot.channel = channel),
+        () => null,
+      ),
+      channel: null,
+    };
+    return slot;
   }
 
   private openMainChannel(): Promise<SftpChannel> {
@@ -116,8 +136,9 @@ export class ChannelPool {
 
   private async closeOneStripeChannel(): Promise<boolean> {
     // Filling the empty slots keeps a transfer from taking the session that is about to be freed.
-    while (this.stripeSlots.length < MAX_STRIPE_COUNT) this.stripeSlots.push(Promise.resolve(null));
-    const channel = (await Promise.all(this.stripeSlots)).find((candidate) => candidate?.isAvailable);
+    while (this.stripeSlots.length < MAX_STRIPE_COUNT) this.stripeSlots.push(UNUSABLE_SLOT);
+    const channels = await Promise.all(this.stripeSlots.map((slot) => slot.opening));
+    const channel = channels.find((candidate) => candidate?.isAvailable);
     await channel?.closeWhenIdle();
     return channel !== undefined;
   }
@@ -136,7 +157,7 @@ export class ChannelPool {
 
   private closeIdleStripeChannels(): void {
     if (this.openFileCount > 0) return;
-    for (const slot of this.stripeSlots) void slot.then((channel) => channel?.closeWhenIdle());
+    for (const slot of this.stripeSlots) void slot.opening.then((channel) => channel?.closeWhenIdle());
     this.stripeSlots = [];
     this.nextStripeIndex = 0;
   }

@@ -1,13 +1,11 @@
 const KIB = 1024;
 const MIB = 1024 * KIB;
 
-const MIN_LIMIT = 32 * KIB;
-/** Below this limit, our own requests cause too little of the delay to explain it. */
-const STARVED_LIMIT = 48 * KIB;
+const MIN_LIMIT = 16 * KIB;
 const INITIAL_LIMIT = 128 * KIB;
 /** Covers 1 Gbit/s at a round trip of 130 ms. */
 const MAX_LIMIT = 16 * MIB;
-const MIN_REQUEST_SIZE = 16 * KIB;
+const MIN_REQUEST_SIZE = 8 * KIB;
 const MIN_REQUESTS_IN_FLIGHT = 8;
 
 /** The queueing delay to aim for is the base latency, within these bounds. */
@@ -70,22 +68,14 @@ export class InFlightBudget {
 
   /** Times a small request, such as an open, whose latency is closer to the round trip than that of data. */
   async measureRoundTrip<T>(sendRequest: () => Promise<T>): Promise<T> {
-    const reservation = this.createReservation(0);
+    const startTime = this.getTime();
     const isIdle = this.bytesInFlight === 0;
     const result = await sendRequest();
-    this.updateBaseLatency(this.getLatencyMs(reservation), isIdle);
+    this.updateBaseLatency(this.getLatencyMs(startTime), isIdle);
     return result;
   }
 
-  private createReservation(byteCount: number): Reservation {
-    return {
-      byteCount,
-      startTime: this.getTime(),
-      priorAnsweredBytes: this.answeredBytes,
-    };
-  }
-
-  private getLatencyMs({ startTime }: Reservation): number {
+  private getLatencyMs(startTime: number): number {
     return Math.max(this.getTime() - startTime, 1);
   }
 
@@ -93,15 +83,16 @@ export class InFlightBudget {
     while (this.bytesInFlight < this.limit) {
       const waiter = this.waiters.shift();
       if (!waiter) return;
-      waiter.resolve(this.createReservation(waiter.byteCount));
-      this.bytesInFlight += waiter.byteCount;
+      const { byteCount, resolve } = waiter;
+      this.bytesInFlight += byteCount;
+      resolve({ byteCount, startTime: this.getTime(), priorAnsweredBytes: this.answeredBytes });
     }
   }
 
-  /** The base may also rise, so that a slower route or someone else's traffic does not starve the transfer. */
-  private updateBaseLatency(latencyMs: number, canRise: boolean): number {
+  /** The base latency is the round trip without a queue of our own, so only an idle link may raise it. */
+  private updateBaseLatency(latencyMs: number, isLinkIdle: boolean): number {
     this.baseLatencyMs ??= latencyMs;
-    if (canRise || latencyMs < this.baseLatencyMs) {
+    if (isLinkIdle || latencyMs < this.baseLatencyMs) {
       this.baseLatencyMs += (latencyMs - this.baseLatencyMs) * BASE_LATENCY_SMOOTHING;
     }
     return this.baseLatencyMs;
@@ -109,9 +100,10 @@ export class InFlightBudget {
 
   private adjustLimit(reservation: Reservation): void {
     this.answeredBytes += reservation.byteCount;
-    const latencyMs = this.getLatencyMs(reservation);
-    const bytesPerMs = (this.answeredBytes - reservation.priorAnsweredBytes) / latencyMs;
-    const baseMs = this.updateBaseLatency(latencyMs, this.limit < STARVED_LIMIT);
+    const latencyMs = this.getLatencyMs(reservation.startTime);
+    const deliveredBytes = this.answeredBytes - reservation.priorAnsweredBytes;
+    const bytesPerMs = deliveredBytes / latencyMs;
+    const baseMs = this.updateBaseLatency(latencyMs, false);
     const targetDelayMs = clamp(baseMs, MIN_TARGET_DELAY_MS, MAX_TARGET_DELAY_MS);
     const delayMs = latencyMs - baseMs;
 
@@ -119,12 +111,21 @@ export class InFlightBudget {
     if (delayMs < targetDelayMs * EMPTY_QUEUE_FRACTION) {
       limit = Math.max(limit, bytesPerMs * baseMs * RAMP_UP_FACTOR);
     }
-    if (limit < this.limit) {
-      // A low rate without a queue only shows that there was little to send.
-      if (delayMs < targetDelayMs) return;
-      // Each reply has a say in proportion to its size, so the limit falls over about one round trip.
-      limit = this.limit + (limit - this.limit) * Math.min(reservation.byteCount / this.limit, 1);
+    if (delayMs <= targetDelayMs) {
+      // A low rate without a long queue only shows that there was little to send.
+      this.limit = clamp(limit, this.limit, MAX_LIMIT);
+      return;
     }
-    this.limit = clamp(limit, MIN_LIMIT, MAX_LIMIT);
+    // The last request admitted overshoots the limit, hence the subtraction. Each reply counts in
+    // proportion to its size, so the limit falls over about one round trip.
+    const weight = Math.min(reservation.byteCount / this.limit, 1);
+    this.limit = clamp(
+      this.limit + (limit - reservation.byteCount - this.limit) * weight,
+      MIN_LIMIT,
+      MAX_LIMIT,
+    );
+    // A delay that persists at the minimum comes from a slower route or from other traffic.
+    const isStarved = this.limit === MIN_LIMIT && deliveredBytes < 2 * MIN_LIMIT;
+    if (isStarved) this.baseLatencyMs = latencyMs - targetDelayMs / 2;
   }
 }

@@ -28,12 +28,12 @@ export async function openReadStream(
   path: string,
   { offset = 0, expectedSize = offset + DEFAULT_EXPECTED_BYTE_COUNT }: ReadOptions,
 ): Promise<ReadStream> {
-  const stripeSlots = pool.getStripeSlots(expectedSize - offset);
+  const stripeSlots = pool.getStripeSlots(expectedSize - offset, allowance.budget.limit);
   const mainHandle = await allowance.budget.measureRoundTrip(() => openHandle(channel, path, READ));
   const file = new StripedFile(pool, mainHandle);
   if (stripeSlots.length > 0) {
     const mainStats = statHandle(mainHandle).catch(() => null);
-    file.addStripes(stripeSlots, (stripeChannel) => openSameFile(stripeChannel, path, mainStats));
+    await file.addStripes(stripeSlots, (stripeChannel) => openSameFile(stripeChannel, path, mainStats));
   }
   return new SftpReadStream(file, allowance, path, offset, Math.max(expectedSize, offset));
 }

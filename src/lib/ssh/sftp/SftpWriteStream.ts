@@ -19,12 +19,12 @@ export async function openWriteStream(
   path: string,
   { offset = 0, isExclusive = false, mode = 0o666, expectedSize = 0, onProgress }: WriteOptions,
 ): Promise<WriteStream> {
-  const stripeSlots = pool.getStripeSlots(expectedSize - offset);
+  const stripeSlots = pool.getStripeSlots(expectedSize - offset, budget.limit);
   const handle = await budget.measureRoundTrip(() =>
     offset > 0 ? openForResume(channel, path, offset) : createFile(channel, path, isExclusive, mode),
   );
   const file = new StripedFile(pool, handle);
-  file.addStripes(stripeSlots, (stripeChannel) => openHandle(stripeChannel, path, WRITE));
+  await file.addStripes(stripeSlots, (stripeChannel) => openHandle(stripeChannel, path, WRITE));
   return new SftpWriteStream(file, budget, path, offset, onProgress);
 }
 
@@ -70,6 +70,7 @@ class SftpWriteStream implements WriteStream {
   private readonly acknowledgedRanges = new Map<number, number>();
   private writeOffset: number;
   private confirmedOffset: number;
+  private isClosed = false;
   private failure: unknown = null;
 
   constructor(
@@ -88,6 +89,8 @@ class SftpWriteStream implements WriteStream {
   }
 
   async write(chunk: Uint8Array): Promise<void> {
+    // A server reuses the handle of a closed file, so a late write could land in another one.
+    if (this.isClosed) this.failure ??= new CancelledError();
     for (let index = 0; index < chunk.length && !this.failure;) {
       await this.waitForWindow();
       const requestSize = this.budget.getRequestSize(this.file.mainHandle.channel.maxRequestSize);
@@ -101,6 +104,7 @@ class SftpWriteStream implements WriteStream {
   }
 
   async close(): Promise<void> {
+    this.isClosed = true;
     await Promise.all(this.pendingWrites);
     await this.file.close().catch((error: unknown) => (this.failure ??= error));
     await this.throwIfFailed();

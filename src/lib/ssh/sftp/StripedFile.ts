@@ -51,15 +51,23 @@ export class StripedFile {
     return (1 + this.stripeHandles.length) * MAX_BYTES_PER_HANDLE;
   }
 
-  /** Opens the file on each stripe channel in the background. A stripe whose `open` rejects is left out. */
-  addStripes(slots: StripeSlot[], open: (channel: SftpChannel) => Promise<FileHandle>): void {
+  /**
+   * Opens the file on each stripe channel. It waits only for the channels that are open already; the
+   * others join later. A stripe whose `open` rejects is left out.
+   */
+  async addStripes(slots: StripeSlot[], open: (channel: SftpChannel) => Promise<FileHandle>): Promise<void> {
     const addStripe = async (channel: SftpChannel | null): Promise<void> => {
       if (!channel?.isAvailable || this.closing) return;
       const handle = await open(channel);
       if (this.closing) await closeHandle(handle);
       else this.stripeHandles.push(handle);
     };
-    for (const slot of slots) slot.then(addStripe).catch(() => {});
+    await Promise.all(
+      slots.map((slot) => {
+        const addition = slot.opening.then(addStripe).catch(() => {});
+        return slot.channel && addition;
+      }),
+    );
   }
 
   /** Sends one read or write of `byteCount` bytes. */

@@ -1,6 +1,7 @@
 import type { InputAttributes } from 'ssh2';
 
-import { CancelledError, throwIfAborted } from '../../errors';
+import { raceAbort } from '../../concurrency/raceAbort';
+import { throwIfAborted } from '../../errors';
 import type { FileOperation } from '../../files/FileError';
 import type { FileAttributes, FileSystem } from '../../files/FileSystem';
 import { getBaseName } from '../../files/paths';
@@ -41,10 +42,13 @@ export function createSftpFileSystem(getPool: () => ChannelPool): FileSystem {
   }
 
   return {
-    listDir: (path, options = {}) =>
-      rejectOnAbort(options.signal, () =>
-        runOperation('list', path, (channel) => listDirectory(channel, toSftpPath(path), options)),
-      ),
+    async listDir(path, options = {}) {
+      throwIfAborted(options.signal);
+      const listing = runOperation('list', path, (channel) =>
+        listDirectory(channel, toSftpPath(path), options),
+      );
+      return raceAbort(listing, options.signal);
+    },
 
     stat: (path) =>
       runOperation('inspect', path, async (channel) =>
@@ -116,18 +120,6 @@ export function createSftpFileSystem(getPool: () => ChannelPool): FileSystem {
 
 function assertAddressable(path: string): void {
   if (!isAddressablePath(path)) throw createClientRefusal('invalidName', 'The name is not valid UTF-8');
-}
-
-/** Rejects as soon as `signal` is aborted, without waiting for the server's replies to `start`. */
-function rejectOnAbort<T>(signal: AbortSignal | undefined, start: () => Promise<T>): Promise<T> {
-  return new Promise((resolve, reject) => {
-    throwIfAborted(signal);
-    const handleAbort = (): void => reject(new CancelledError());
-    signal?.addEventListener('abort', handleAbort);
-    void start()
-      .then(resolve, reject)
-      .then(() => signal?.removeEventListener('abort', handleAbort));
-  });
 }
 
 async function removeDirectory(channel: SftpChannel, path: string): Promise<void> {
