@@ -1,12 +1,13 @@
 import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
-import { ButtonStack } from '@/components/ui/ButtonStack';
 import { FormGroup } from '@/components/ui/FormGroup';
 import { FormRow, FormSwitch } from '@/components/ui/FormRow';
 import { Hero } from '@/components/ui/Hero';
 import { Sheet } from '@/components/ui/Sheet';
+import { spacing } from '@/constants/theme';
 import { useAppStore, useStores } from '@/hooks/useApp';
 import type { FileEntry } from '@/lib/files/FileSystem';
 import { getLocalRoots, getLocalSegments } from '@/lib/files/localPaths';
@@ -77,11 +78,13 @@ function ConflictForm({ question }: { question: ConflictQuestion }): ReactElemen
           />
         </FormGroup>
       )}
-      <ButtonStack>
-        <Button label="Rename and keep both" onPress={answer('rename')} />
-        {canOverwrite && <Button label="Overwrite" variant="danger" onPress={answer('overwrite')} />}
-        <Button label="Skip" variant="secondary" onPress={answer('skip')} />
-      </ButtonStack>
+      <View style={styles.actions}>
+        <Button label="Rename and keep both" onPress={answer('rename')} style={styles.mainAction} />
+        {canOverwrite && (
+          <Button label="Overwrite" variant="danger" onPress={answer('overwrite')} style={styles.action} />
+        )}
+        <Button label="Skip" variant="secondary" onPress={answer('skip')} style={styles.action} />
+      </View>
     </>
   );
 }
@@ -97,3 +100,10 @@ export function ConflictSheet(): ReactElement | null {
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.small },
+  // Wide enough to take a row of its own on a phone in portrait.
+  mainAction: { flexGrow: 1, minWidth: 260 },
+  action: { flexGrow: 1 },
+});

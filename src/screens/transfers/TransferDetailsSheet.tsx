@@ -18,6 +18,7 @@ import type { Transfer } from '@/lib/transfers/Transfer';
 import { getTransferAppearance } from './getTransferAppearance';
 import { TransferNotes } from './TransferNotes';
 import { TransferProgress } from './TransferProgress';
+import { useIsNarrow } from './useIsNarrow';
 import { useTransfer } from './useTransfer';
 import { useTransferActions } from './useTransferActions';
 import { useTransferRoute } from './useTransferRoute';
@@ -27,7 +28,7 @@ function TransferDetails({ transfer }: { transfer: Transfer }): ReactElement {
   const waitReason = useWaitReason(transfer);
   const actions = useTransferActions(transfer, waitReason);
   const { source, destination } = useTransferRoute(transfer);
-  const { color, statusText } = getTransferAppearance(transfer, waitReason);
+  const { color, statusText } = getTransferAppearance(transfer, waitReason, useIsNarrow());
   const { error, direction, server, notes, noteCounts } = transfer;
 
   return (

@@ -4,8 +4,16 @@ import { StyleSheet, View } from 'react-native';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
 import { type ColorName, spacing } from '@/constants/theme';
-import { formatProgress, formatSpeed, formatTransferName } from '@/lib/transfers/describeTransfer';
+import {
+  formatProgress,
+  formatSpeed,
+  formatTimeLeft,
+  formatTransferName,
+  joinFacts,
+} from '@/lib/transfers/describeTransfer';
 import { getPercent, type Transfer } from '@/lib/transfers/Transfer';
+
+import { useIsNarrow } from './useIsNarrow';
 
 /** The progress bar with its percent, bytes and speed. Before the start and after the end, they share one line. */
 export function TransferProgress({
@@ -16,6 +24,7 @@ export function TransferProgress({
   color: ColorName;
 }): ReactElement {
   const { status, doneBytes, speedBps } = transfer;
+  const isStacked = useIsNarrow() && status === 'running';
   const isCompact =
     status === 'completed' || status === 'cancelled' || (status !== 'running' && doneBytes === 0);
   const bar = (
@@ -29,14 +38,14 @@ export function TransferProgress({
   return (
     <View style={styles.progress}>
       {!isCompact && bar}
-      <View style={styles.figures}>
-        <Text variant="metadata" color="textSecondary" isTabular style={styles.amounts}>
+      <View style={!isStacked && styles.figures}>
+        <Text variant="metadata" color="textSecondary" isTabular style={!isStacked && styles.amounts}>
           {formatProgress(transfer)}
         </Text>
         {isCompact && <View style={styles.compactBar}>{bar}</View>}
         {status === 'running' && (
           <Text variant="metadata" color="textSecondary" isTabular>
-            {formatSpeed(speedBps)}
+            {joinFacts(formatSpeed(speedBps), isStacked && formatTimeLeft(transfer))}
           </Text>
         )}
       </View>

@@ -3,20 +3,21 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
 import { sizes, spacing } from '@/constants/theme';
-import { useIsLargeText } from '@/hooks/useIsLargeText';
 import type { Transfer } from '@/lib/transfers/Transfer';
 
 import { useTransferRoute } from './useTransferRoute';
 
 /** The margins of a row and the arrow, in points. */
 const RESERVED_WIDTH = 80;
-const AVERAGE_CHARACTER_WIDTH = 6.2;
+const AVERAGE_CHARACTER_WIDTH = 6.8;
 
-/** "source → destination", with each end shortened in the middle so that both stay readable. */
+/** "source → destination", with each end shortened in the middle, and on two lines if one is too short. */
 export function TransferRouteLine({ transfer }: { transfer: Transfer }): ReactElement {
-  const isStacked = useIsLargeText();
-  const lineWidth = Math.min(useWindowDimensions().width, sizes.contentMaxWidth) - RESERVED_WIDTH;
-  const { source, destination } = useTransferRoute(transfer, lineWidth / 2 / AVERAGE_CHARACTER_WIDTH);
+  const { width, fontScale } = useWindowDimensions();
+  const lineLength =
+    (Math.min(width, sizes.contentMaxWidth) - RESERVED_WIDTH) / fontScale / AVERAGE_CHARACTER_WIDTH;
+  const { source, destination } = useTransferRoute(transfer, lineLength / 2);
+  const isStacked = source.length + destination.length > lineLength;
   const textProps = {
     variant: 'metadata',
     color: 'textTertiary',

@@ -1,5 +1,5 @@
 import { memo, type ReactElement } from 'react';
-import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 
 import { DIRECTION_STYLES } from '@/components/transfers/directionStyles';
 import { Button } from '@/components/ui/Button';
@@ -14,12 +14,10 @@ import type { Transfer } from '@/lib/transfers/Transfer';
 import { getTransferAppearance } from './getTransferAppearance';
 import { TransferProgress } from './TransferProgress';
 import { TransferRouteLine } from './TransferRouteLine';
+import { useIsNarrow } from './useIsNarrow';
 import { useTransfer } from './useTransfer';
 import { type TransferAction, useTransferActions } from './useTransferActions';
 import { useWaitReason } from './useWaitReason';
-
-/** The window width, divided by the font scale, from which a labelled button leaves room for the name. */
-const MIN_WIDTH_FOR_LABELS = 375;
 
 interface TransferRowProps {
   transferId: string;
@@ -29,10 +27,10 @@ interface TransferRowProps {
 }
 
 function RowAction({ action, name }: { action: TransferAction; name: string }): ReactElement {
-  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrow();
   const { label, icon, onPress } = action;
   const buttonProps = { accessibilityLabel: `${label} ${name}`, onPress };
-  return (label === 'Resume' || label === 'Connect') && width / fontScale >= MIN_WIDTH_FOR_LABELS ? (
+  return (label === 'Resume' || label === 'Connect') && !isNarrow ? (
     <Button {...buttonProps} label={label} variant="secondary" size="small" />
   ) : (
     <IconButton {...buttonProps} icon={icon} variant="raised" size={36} />
@@ -42,7 +40,7 @@ function RowAction({ action, name }: { action: TransferAction; name: string }): 
 function RowContent({ transfer, onOpen }: { transfer: Transfer; onOpen: () => void }): ReactElement {
   const waitReason = useWaitReason(transfer);
   const actions = useTransferActions(transfer, waitReason).filter((action) => !action.isRare);
-  const { color, statusText, statusColor } = getTransferAppearance(transfer, waitReason);
+  const { color, statusText, statusColor } = getTransferAppearance(transfer, waitReason, useIsNarrow());
   const direction = DIRECTION_STYLES[transfer.direction];
   const name = formatTransferName(transfer);
   const noteSummary = formatNoteSummary(transfer);

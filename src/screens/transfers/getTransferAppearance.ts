@@ -19,7 +19,12 @@ interface TransferAppearance {
   statusColor: ColorName;
 }
 
-export function getTransferAppearance(transfer: Transfer, waitReason: WaitReason | null): TransferAppearance {
+/** With `isNarrow`, the status omits the time left, which TransferProgress then shows. */
+export function getTransferAppearance(
+  transfer: Transfer,
+  waitReason: WaitReason | null,
+  isNarrow: boolean,
+): TransferAppearance {
   const { status, direction, error, finishedAt } = transfer;
   const color = (
     {
@@ -36,7 +41,11 @@ export function getTransferAppearance(transfer: Transfer, waitReason: WaitReason
   const finishTime = finishedAt === null ? null : formatShortDateTime(finishedAt);
   return {
     color,
-    statusText: joinFacts(formatStatus(transfer), error?.code ?? formatTimeLeft(transfer) ?? finishTime),
+    statusText: joinFacts(
+      formatStatus(transfer),
+      !isNarrow && formatTimeLeft(transfer),
+      error?.code ?? finishTime,
+    ),
     statusColor: status === 'failed' || status === 'paused' ? color : 'textSecondary',
   };
 }
