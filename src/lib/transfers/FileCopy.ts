@@ -4,6 +4,7 @@ import { FileError, isFileError } from '../files/FileError';
 import type { FileEntry } from '../files/FileSystem';
 import { writeFileSafely, type PartialFile } from '../files/writeFileSafely';
 import type { DestinationDirectory } from './DestinationDirectory';
+import { differsFromSource } from './differsFromSource';
 import { getVersion, isSameVersion, type PendingItem } from './Journal';
 import type { PlanItem } from './planTransfer';
 import { isEarlierCopy, resolveConflict } from './resolveConflict';
@@ -97,8 +98,7 @@ export class FileCopy {
   }
 
   private async writeFile(name: string, existing: FileEntry | null): Promise<void> {
-    const { pending } = this;
-    if (pending.partial && !isSameVersion(pending.partial.source, this.source)) await this.restart();
+    if (await this.isPartialOutdated()) await this.restart();
     for (let restartCount = 0; ; restartCount += 1) {
       try {
         return this.countFinalSize(await this.writeOnce(name, existing));
@@ -116,6 +116,13 @@ export class FileCopy {
         }
       }
     }
+  }
+
+  private async isPartialOutdated(): Promise<boolean> {
+    const { context, source } = this;
+    const { partial } = this.pending;
+    if (!partial) return false;
+    return !isSameVersion(partial.source, source) || differsFromSource(context, source.path, partial);
   }
 
   private writeOnce(name: string, existing: FileEntry | null): Promise<number> {

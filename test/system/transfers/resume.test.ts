@@ -72,16 +72,20 @@ describe.each(DIRECTIONS)('an interrupted %s', (direction) => {
     },
   );
 
-  it('starts over if the source changed, and never splices two versions', async () => {
-    const fixture = await createFixture(direction);
-    const sourcePath = await fixture.source.addFile('dump.bin', CONTENT);
-    await utimes(sourcePath, 1000, 1000);
-    const { id } = await fixture.runUntilReset('dump.bin', FILE_SIZE - KIB);
-    await fixture.source.addFile('dump.bin', createBytes(FILE_SIZE, 2));
+  it.each([1000, 2000])(
+    'starts over if the source is rewritten and dated %d instead of 1000',
+    async (seconds) => {
+      const fixture = await createFixture(direction);
+      const sourcePath = await fixture.source.addFile('dump.bin', CONTENT);
+      await utimes(sourcePath, 1000, 1000);
+      const { id } = await fixture.runUntilReset('dump.bin', FILE_SIZE - KIB);
+      await fixture.source.addFile('dump.bin', createBytes(FILE_SIZE, 2));
+      await utimes(sourcePath, seconds, seconds);
 
-    expect((await fixture.reconnectAndResume(id)).notes).toMatchObject([{ type: 'restarted' }]);
-    await expectExactCopy(fixture);
-  });
+      expect((await fixture.reconnectAndResume(id)).notes).toMatchObject([{ type: 'restarted' }]);
+      await expectExactCopy(fixture);
+    },
+  );
 
   it('leaves no partial file after a cancel while the server is out of reach', async () => {
     const fixture = await createFixture(direction);

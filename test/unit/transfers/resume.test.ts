@@ -131,6 +131,21 @@ describe.each(DIRECTIONS)('resuming the %s', (direction) => {
     },
   );
 
+  it.each([0, MIB - 1])(
+    'restarts if byte %d changed during a pause, with the size and date kept',
+    async (offset) => {
+      const { fixture, file, id } = await startHalfway(direction);
+      fixture.queue.pause([id]);
+      file.content.write(
+        offset,
+        file.content.read(offset, 1).map((byte) => byte ^ 1),
+      );
+
+      expect((await fixture.resumeTransfer(id)).notes).toMatchObject([{ type: 'restarted' }]);
+      expect(fixture.destination.hashTree()).toEqual(fixture.source.hashTree());
+    },
+  );
+
   it('copies a finished file of a directory again if it changed during the pause', async () => {
     const { fixture, id } = await startDirectory(direction, { conflictPolicy: 'overwrite' });
     fixture.queue.pause([id]);
