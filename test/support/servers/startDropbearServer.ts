@@ -10,8 +10,8 @@ import type { TestServer } from './TestServer';
 
 const NSS_WRAPPER_LIBRARY = 'libnss_wrapper.so';
 
-/** Starts Dropbear on loopback, with key login for the current user. */
-export async function startDropbearServer(): Promise<TestServer> {
+/** Starts Dropbear on loopback, with key login for the current user, and password login if `password` is set. */
+export async function startDropbearServer(password?: string): Promise<TestServer> {
   const programPath = findProgram('dropbear', 'dropbear-bin');
   await requirePreloadLibrary(NSS_WRAPPER_LIBRARY, 'libnss-wrapper');
   const { rootDirectory, homeDirectory, userKey, hostKeys, remove } = await createServerDirectory();
@@ -26,11 +26,16 @@ export async function startDropbearServer(): Promise<TestServer> {
     LD_PRELOAD: NSS_WRAPPER_LIBRARY,
     NSS_WRAPPER_PASSWD: path.join(rootDirectory, 'passwd'),
     NSS_WRAPPER_GROUP: path.join(rootDirectory, 'group'),
+    NSS_WRAPPER_SHADOW: path.join(rootDirectory, 'shadow'),
   };
   await writeFile(env.NSS_WRAPPER_PASSWD, `${username}:x:${uid}:${gid}::${homeDirectory}:/bin/sh\n`);
   await writeFile(env.NSS_WRAPPER_GROUP, `${username}:x:${gid}:\n`);
+  const passwordHash = password
+    ? await runProgram(findProgram('openssl', 'openssl'), ['passwd', '-6', password])
+    : '*';
+  await writeFile(env.NSS_WRAPPER_SHADOW, `${username}:${passwordHash.trim()}:1:0:99999:7:::\n`);
 
-  const inetd = await startInetd({ programPath, args: ['-i', '-s', '-m', '-r', hostKeyPath], env });
+  const inetd = await startInetd({ programPath, args: ['-i', '-m', '-r', hostKeyPath], env });
   return {
     host: LOOPBACK_HOST,
     port: inetd.port,

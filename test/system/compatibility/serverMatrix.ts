@@ -36,7 +36,7 @@ export const SERVER_MATRIX: ServerCase[] = [
   createOpenSshCase('RekeyLimit 1M'),
   createOpenSshCase('Ciphers aes128-ctr,aes256-ctr'),
   createOpenSshCase('Ciphers chacha20-poly1305@openssh.com'),
-  { ...UNIX_SERVER, name: 'Dropbear', start: startDropbearServer },
+  { ...UNIX_SERVER, name: 'Dropbear', start: () => startDropbearServer() },
   {
     name: 'rclone serve sftp',
     start: startRcloneServer,

@@ -10,6 +10,7 @@ import { connectTransport, createProfile } from '../../support/servers/connectTr
 import { generateKeyFile } from '../../support/servers/generateKeyFile';
 import { findFreePort } from '../../support/servers/listenOnLoopback';
 import { registerCleanups } from '../../support/servers/registerCleanups';
+import { startDropbearServer } from '../../support/servers/startDropbearServer';
 import { startLinkProxy } from '../../support/servers/startLinkProxy';
 import { type OpenSshServer, startOpenSshServer } from '../../support/servers/startOpenSshServer';
 
@@ -63,6 +64,17 @@ describe('keys and algorithms', () => {
       detail: `127.0.0.1:${server.port} · Too many authentication failures`,
     });
   });
+});
+
+it('logs in to Dropbear with the right password only', async () => {
+  const password = `pässword ${randomBytes(16).toString('hex')}`;
+  const { host, port, username, homeDirectory } = track(await startDropbearServer(password));
+  await expect(connectTransport({ host, port, username, password: 'wrong' })).rejects.toThrow(
+    `Authentication failed for ${username} (password)`,
+  );
+  expect(await track(await connectTransport({ host, port, username, password })).resolvePath('.')).toBe(
+    homeDirectory,
+  );
 });
 
 describe('jump hosts', () => {
