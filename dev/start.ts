@@ -4,11 +4,14 @@ import path from 'node:path';
 import { parseArgs } from 'node:util';
 
 import { startBridgeServer } from './bridge/startBridgeServer';
+import { findFreePort } from './findFreePort';
 
 const DEFAULT_PORT = '8081';
 
-async function startPreview(port: string): Promise<void> {
-  const bridge = await startBridgeServer(`http://localhost:${port}`);
+async function startPreview(preferredPort: string): Promise<void> {
+  // Expo would choose another port if this one is taken, and the bridge would then refuse its Origin.
+  const port = String(await findFreePort(Number(preferredPort)));
+  const bridge = await startBridgeServer([`http://localhost:${port}`, `http://127.0.0.1:${port}`]);
   const expo = spawn(
     process.execPath,
     [require.resolve('expo/bin/cli'), 'start', 'dev', '--web', '--localhost', '--port', port],

@@ -52,14 +52,14 @@ function serveSocket(socket: WebSocket): void {
   createChannel(socket, () => api);
 }
 
-/** Listens on loopback, and accepts only a page from `allowedOrigin` that presents the token in `url`. */
-export async function startBridgeServer(allowedOrigin: string): Promise<BridgeServer> {
+/** Listens on loopback, and accepts only a page from `allowedOrigins` that presents the token in `url`. */
+export async function startBridgeServer(allowedOrigins: string[]): Promise<BridgeServer> {
   const tokenPath = `/${randomUUID()}`;
   const server = new WebSocketServer({
     host: '127.0.0.1',
     port: 0,
     verifyClient: ({ origin, req }: { origin: string; req: IncomingMessage }) =>
-      origin === allowedOrigin && req.url === tokenPath,
+      allowedOrigins.includes(origin) && req.url === tokenPath,
   });
   server.on('connection', serveSocket);
   await once(server, 'listening');

@@ -1,8 +1,9 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { createServer, type AddressInfo } from 'node:net';
 import path from 'node:path';
 import { setTimeout as waitForDelay } from 'node:timers/promises';
+
+import { findFreePort } from '../findFreePort';
 
 const POLL_INTERVAL_MS = 250;
 const START_TIMEOUT_MS = 120_000;
@@ -10,14 +11,6 @@ const START_TIMEOUT_MS = 120_000;
 export interface PreviewServer {
   url: string;
   stop(): Promise<void>;
-}
-
-async function findFreePort(): Promise<number> {
-  const server = createServer().listen(0, 'localhost');
-  await once(server, 'listening');
-  const { port } = server.address() as AddressInfo;
-  await once(server.close(), 'close');
-  return port;
 }
 
 /** Resolves with the page's HTML, or with null while the server does not answer. */
@@ -33,7 +26,7 @@ async function buildBundle(url: string, html: string): Promise<void> {
   const [, bundlePath = ''] = /<script src="([^"]+)"/.exec(html) ?? [];
   const response = await fetch(new URL(bundlePath, url));
   const text = await response.text();
-  if (!response.ok) throw new Error(`The preview does not bundle: ${text}`);
+  if (!response.ok) throw new Error(`The preview does not bundle: ${JSON.parse(text).message}`);
 }
 
 /** Runs `npm run dev` on a free port, or reuses the preview at the URL in TWINPORT_PREVIEW_URL. */

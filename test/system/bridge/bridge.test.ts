@@ -14,7 +14,7 @@ const ORIGIN = 'http://localhost:8081';
 let bridge: BridgeServer;
 
 beforeAll(async () => {
-  bridge = await startBridgeServer(ORIGIN);
+  bridge = await startBridgeServer([ORIGIN]);
 });
 
 afterAll(() => bridge.close());
