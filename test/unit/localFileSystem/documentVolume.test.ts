@@ -3,6 +3,7 @@ import path from 'node:path';
 
 import { createCodedError } from '../../../src/lib/files/local/nativeErrors';
 import { writeContent } from '../../contracts/streams';
+import { toDocumentUri } from '../../support/directoryAccess/createDocumentOperations';
 import { createFixture, type Fixture } from './createFixture';
 
 let fixture: Fixture;
@@ -96,6 +97,31 @@ describe('changes by another app', () => {
     expect(fixture.readFiles()).toEqual({ 'a.txt': 'a', 'b.txt': 'foreign' });
   });
 
+  it('keeps a new file that the provider returns in place of a created one', async () => {
+    fixture.addFile('B.txt', 'foreign');
+    const document = await fixture.native.statDocument(toDocumentUri(path.join(fixture.rootPath, 'B.txt')));
+    jest.spyOn(fixture.native, 'createDocument').mockResolvedValue(document);
+
+    await expect(fixture.fileSystem.writeStream('/root/b.txt', { isExclusive: true })).rejects.toMatchObject({
+      reason: 'exists',
+    });
+    expect(fixture.readFiles()).toEqual({ 'a.txt': 'a', 'B.txt': 'foreign' });
+  });
+
+  it('expires a listing although the app was suspended during its query', async () => {
+    const now = jest.spyOn(Date, 'now').mockReturnValue(0);
+    const { listDocuments } = fixture.native;
+    jest.spyOn(fixture.native, 'listDocuments').mockImplementationOnce((uri) => {
+      now.mockReturnValue(3_600_000);
+      return listDocuments(uri);
+    });
+    await fixture.fileSystem.listDir('/root');
+    fixture.addFile('b.txt');
+    now.mockReturnValue(3_700_000);
+
+    expect(await fixture.fileSystem.stat('/root/b.txt')).toMatchObject({ kind: 'file' });
+  });
+
   it('reports the current size', async () => {
     fixture.addFile('a.txt', 'longer');
 
@@ -170,6 +196,20 @@ it('lists each directory once for a transfer of many files', async () => {
 
   expect(fs.readdirSync(path.join(fixture.rootPath, 'site'))).toHaveLength(200);
   expect(listDocuments).toHaveBeenCalledTimes(2);
+});
+
+it('finds a file that is created while its root is mounted again', async () => {
+  const { fileSystem, native, uri } = fixture;
+  const { createDocument } = native;
+  jest.spyOn(native, 'createDocument').mockImplementation(async (...parameters) => {
+    await fileSystem.mountRoot('root', uri);
+    await fileSystem.listDir('/root');
+    return createDocument(...parameters);
+  });
+
+  await writeContent(fileSystem, '/root/a.txt', 'a');
+
+  expect(await fileSystem.stat('/root/a.txt')).toMatchObject({ size: 1 });
 });
 
 it('keeps a file that is created while a listing is in flight', async () => {

@@ -1,12 +1,16 @@
-import type { DocumentOperations, NativeDocument } from './DirectoryAccess';
+import type { NativeDocument } from './DirectoryAccess';
 import { createCodedError } from './nativeErrors';
 
 const MIN_LIFETIME_MS = 2000;
+/** The query time includes any period in which the app was suspended. */
+const MAX_LIFETIME_MS = 60_000;
 /** A listing stays valid for this multiple of its query time, which bounds the share of time spent on queries. */
 const LIFETIME_FACTOR = 20;
 
 /** Keyed by lower-case name. A provider may hold several documents under one key. */
 type DocumentsByName = Map<string, NativeDocument[]>;
+
+type ListDocuments = (directoryUri: string) => Promise<NativeDocument[]>;
 
 interface Listing {
   documents: Promise<DocumentsByName>;
@@ -24,11 +28,11 @@ function insertDocument(documents: DocumentsByName, document: NativeDocument): v
  * is listed once, and the listing is then kept current with this app's own changes until it expires.
  */
 export class DocumentIndex {
-  private readonly native: DocumentOperations;
+  private readonly queryDocuments: ListDocuments;
   private readonly listings = new Map<string, Listing>();
 
-  constructor(native: DocumentOperations) {
-    this.native = native;
+  constructor(queryDocuments: ListDocuments) {
+    this.queryDocuments = queryDocuments;
   }
 
   /** Queries the provider, and replaces the cached listing of `directoryUri`. */
@@ -75,12 +79,13 @@ export class DocumentIndex {
     }
     const listing: Listing = {
       expiresAt: Infinity,
-      documents: this.native.listDocuments(directoryUri).then(
+      documents: this.queryDocuments(directoryUri).then(
         (rows) => {
           const documents: DocumentsByName = new Map();
           for (const row of rows) insertDocument(documents, row);
           const now = Date.now();
-          listing.expiresAt = now + Math.max(MIN_LIFETIME_MS, (now - startedAt) * LIFETIME_FACTOR);
+          const lifetimeMs = Math.max(MIN_LIFETIME_MS, (now - startedAt) * LIFETIME_FACTOR);
+          listing.expiresAt = now + Math.min(lifetimeMs, MAX_LIFETIME_MS);
           return documents;
         },
         (error: unknown) => {

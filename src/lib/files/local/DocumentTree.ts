@@ -1,4 +1,5 @@
 import type { DocumentOperations, NativeDocument } from './DirectoryAccess';
+import type { DocumentBackups } from './DocumentBackups';
 import { DocumentIndex } from './DocumentIndex';
 import { createCodedError } from './nativeErrors';
 
@@ -18,9 +19,9 @@ export class DocumentTree {
   private readonly native: DocumentOperations;
   private readonly index: DocumentIndex;
 
-  constructor(native: DocumentOperations) {
+  constructor(native: DocumentOperations, backups: DocumentBackups) {
     this.native = native;
-    this.index = new DocumentIndex(native);
+    this.index = new DocumentIndex((directoryUri) => backups.listRecoveredDocuments(directoryUri));
   }
 
   listDocuments(directoryUri: string): Promise<NativeDocument[]> {
@@ -56,7 +57,8 @@ export class DocumentTree {
     await this.assertAvailableName(directoryUri, name);
     const document = await this.native.createDocument(directoryUri, name, isDirectory);
     if (document.name !== name) {
-      await this.native.deleteDocument(document.uri);
+      // On a collision a provider may return the existing document, so only an empty one is deleted.
+      if (await this.isDocumentEmpty(document)) await this.native.deleteDocument(document.uri);
       throw await this.getRefusalError(directoryUri, name);
     }
     this.index.addDocument(directoryUri, document);
@@ -83,11 +85,15 @@ export class DocumentTree {
 
   /** Fails with ENOTEMPTY for a directory with content, which the provider would delete recursively. */
   async deleteDocument(directoryUri: string, document: NativeDocument): Promise<void> {
-    if (document.kind === 'dir' && (await this.index.listDocuments(document.uri)).length > 0) {
+    if (document.kind === 'dir' && !(await this.isDocumentEmpty(document))) {
       throw createCodedError('ENOTEMPTY', 'The folder is not empty');
     }
     await this.native.deleteDocument(document.uri);
     this.index.removeDocument(directoryUri, document);
+  }
+
+  private async isDocumentEmpty({ kind, size, uri }: NativeDocument): Promise<boolean> {
+    return kind === 'dir' ? (await this.index.listDocuments(uri)).length === 0 : size === 0;
   }
 
   /** A provider can report a failure after it has renamed the document, so a new listing decides. */

@@ -4,23 +4,29 @@ import { isEntryName, splitPath } from '../paths';
 import { createDocumentVolume } from './createDocumentVolume';
 import { createPathVolume } from './createPathVolume';
 import { ACCESS_LOST_CODE, isDocumentUri, type DirectoryAccess, type NativeRoot } from './DirectoryAccess';
+import { DocumentBackups } from './DocumentBackups';
 import { createCodedError, getErrorDetail, getErrorReason } from './nativeErrors';
 import type { Volume } from './Volume';
 
 /** Routes `/ROOT_ID/…` paths to volumes, and converts native errors to FileErrors. */
 export class RootTable {
   private readonly native: DirectoryAccess;
-  private readonly mounts = new Map<string, { uri: string; volume: Volume }>();
+  private readonly backups: DocumentBackups;
+  private readonly mounts = new Map<string, { uri: string; location: string; volume: Volume }>();
   private documentsVolume: Volume | undefined;
 
   constructor(native: DirectoryAccess) {
     this.native = native;
+    this.backups = new DocumentBackups(native);
   }
 
   async mountRoot(rootId: string, uri: string): Promise<string> {
     try {
       const grant = await this.native.resolveRoot(uri);
-      this.mounts.set(rootId, { uri: grant.uri, volume: this.createVolume(grant) });
+      const mount = this.mounts.get(rootId);
+      // The cached listings of a new volume would miss the changes that are in flight on the previous one.
+      const volume = mount?.location === grant.location ? mount.volume : this.createVolume(grant);
+      this.mounts.set(rootId, { uri: grant.uri, location: grant.location, volume });
       return grant.uri;
     } catch (error) {
       this.mounts.delete(rootId);
@@ -77,7 +83,7 @@ export class RootTable {
 
   private createVolume(root: NativeRoot): Volume {
     return isDocumentUri(root.location)
-      ? createDocumentVolume(this.native, root.location)
+      ? createDocumentVolume(this.native, this.backups, root.location)
       : createPathVolume(this.native, root);
   }
 }

@@ -1,20 +1,12 @@
 import type { DocumentOperations, NativeDocument, StreamOperations } from './DirectoryAccess';
+import type { DocumentBackups } from './DocumentBackups';
 import { DocumentTree, RESERVED_CHARACTERS } from './DocumentTree';
 import { createCodedError, getErrorCode } from './nativeErrors';
 import type { Volume } from './Volume';
 
-/** At 4 bytes a character, a backup name stays below the limit of 255 bytes. */
-const BACKUP_PREFIX_LENGTH = 48;
-
 interface Child {
   directoryUri: string;
   name: string;
-}
-
-/** The name is visible and starts like `name`, so the user can find the file if the app is killed meanwhile. */
-function createBackupName(name: string): string {
-  const prefix = [...name].slice(0, BACKUP_PREFIX_LENGTH).join('');
-  return `${prefix}.${Math.random().toString(36).slice(2, 8)}.twinport-old`;
 }
 
 function assertFile(document: NativeDocument): void {
@@ -22,8 +14,12 @@ function assertFile(document: NativeDocument): void {
 }
 
 /** Returns the volume of a Storage Access Framework tree, whose top document is `rootUri`. */
-export function createDocumentVolume(native: DocumentOperations & StreamOperations, rootUri: string): Volume {
-  const tree = new DocumentTree(native);
+export function createDocumentVolume(
+  native: DocumentOperations & StreamOperations,
+  backups: DocumentBackups,
+  rootUri: string,
+): Volume {
+  const tree = new DocumentTree(native, backups);
 
   async function getChild(segments: string[]): Promise<Child> {
     const name = segments[segments.length - 1];
@@ -47,7 +43,7 @@ export function createDocumentVolume(native: DocumentOperations & StreamOperatio
     document: NativeDocument,
     operation: (backup: NativeDocument) => Promise<unknown>,
   ): Promise<NativeDocument> {
-    const backup = await tree.renameDocument(directoryUri, document, createBackupName(document.name));
+    const backup = await tree.renameDocument(directoryUri, document, backups.createBackupName(document.name));
     try {
       await operation(backup);
       return backup;
