@@ -58,9 +58,8 @@ export const typography = {
   footnote: { fontFamily: fonts.regular, fontSize: 13, lineHeight: 18 },
   metadata: { fontFamily: fonts.regular, fontSize: 12, lineHeight: 17 },
   badge: { fontFamily: fonts.semibold, fontSize: 11, lineHeight: 15 },
-  // Ligatures are off: they would redraw `->` or `==` in paths and keys.
-  mono: { fontFamily: fonts.mono, fontSize: 14, lineHeight: 20, fontVariant: ['no-contextual'] },
-  monoSmall: { fontFamily: fonts.mono, fontSize: 12, lineHeight: 17, fontVariant: ['no-contextual'] },
+  mono: { fontFamily: fonts.mono, fontSize: 14, lineHeight: 20 },
+  monoSmall: { fontFamily: fonts.mono, fontSize: 12, lineHeight: 17 },
 } satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof typography;

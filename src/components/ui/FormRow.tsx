@@ -3,6 +3,7 @@ import { Pressable, StyleSheet, Switch, View } from 'react-native';
 
 import type { IconName } from '@/constants/icons';
 import { type ColorName, colors, DISABLED_OPACITY, sizes, spacing } from '@/constants/theme';
+import { useEchoedValue } from '@/hooks/useEchoedValue';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 
 import { Icon } from './Icon';
@@ -102,14 +103,15 @@ interface FormSwitchProps extends Pick<FormRowProps, 'label' | 'description'> {
 }
 
 export function FormSwitch({ isOn, onChange, ...rowProps }: FormSwitchProps): ReactElement {
+  const [value, changeValue] = useEchoedValue(isOn, onChange);
   return (
     <FormRow
       {...rowProps}
       trailing={
         <Switch
           aria-label={rowProps.label}
-          value={isOn}
-          onValueChange={onChange}
+          value={value}
+          onValueChange={changeValue}
           thumbColor={colors.textPrimary}
           trackColor={{ false: colors.surfaceSelected, true: colors.accent }}
           ios_backgroundColor={colors.surfaceSelected}

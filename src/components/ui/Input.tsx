@@ -2,6 +2,7 @@ import type { ReactElement, Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
 import { colors, fonts, MAX_FONT_SCALE, typography } from '@/constants/theme';
+import { useEchoedValue } from '@/hooks/useEchoedValue';
 
 import { useGroupFill } from './SurfaceContext';
 
@@ -11,8 +12,9 @@ export interface InputProps extends TextInputProps {
 }
 
 /** An unframed TextInput in the app's type. It neither capitalises nor corrects: its text is technical. */
-export function Input({ isMono, style, ...inputProps }: InputProps): ReactElement {
+export function Input({ isMono, style, value, onChangeText, ...inputProps }: InputProps): ReactElement {
   const isOnRaisedFill = useGroupFill() === colors.surfaceRaised;
+  const [text, changeText] = useEchoedValue(value, onChangeText);
   return (
     <TextInput
       autoCapitalize="none"
@@ -25,6 +27,8 @@ export function Input({ isMono, style, ...inputProps }: InputProps): ReactElemen
       cursorColor={colors.accent}
       placeholderTextColor={isOnRaisedFill ? colors.textSecondary : colors.textTertiary}
       {...inputProps}
+      value={text}
+      onChangeText={changeText}
       style={[styles.input, isMono && styles.mono, style]}
     />
   );
@@ -33,9 +37,5 @@ export function Input({ isMono, style, ...inputProps }: InputProps): ReactElemen
 const styles = StyleSheet.create({
   // No lineHeight: on iOS it shifts the text of a single-line field off centre.
   input: { minWidth: 0, padding: 0, color: colors.textPrimary, fontFamily: fonts.regular, fontSize: 16 },
-  mono: {
-    fontFamily: fonts.mono,
-    fontSize: typography.mono.fontSize,
-    fontVariant: typography.mono.fontVariant,
-  },
+  mono: { fontFamily: fonts.mono, fontSize: typography.mono.fontSize },
 });

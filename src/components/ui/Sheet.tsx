@@ -15,6 +15,7 @@ export interface SheetProps {
 /**
  * A bottom sheet, open for as long as it is mounted. Its children render in SheetHost at the root of the
  * app: they see the app's contexts and the root navigator, but no context of the screen that owns them.
+ * They render one commit after their owner, so a controlled native input needs `useEchoedValue`.
  */
 export function Sheet(props: SheetProps): ReactElement | null {
   const id = useId();

@@ -1,16 +1,18 @@
 import { type ReactElement, useEffect, useEffectEvent, useRef } from 'react';
-import {
-  Keyboard,
-  Pressable,
-  ScrollView,
-  StyleSheet,
-  TextInput,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import { Pressable, ScrollView, StyleSheet, TextInput, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { KeyboardEvents, useReanimatedKeyboardAnimation } from 'react-native-keyboard-controller';
-import Animated, { Easing, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import {
+  KeyboardController,
+  KeyboardEvents,
+  useReanimatedKeyboardAnimation,
+} from 'react-native-keyboard-controller';
+import Animated, {
+  Easing,
+  useAnimatedStyle,
+  useSharedValue,
+  withDelay,
+  withTiming,
+} from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 
@@ -71,10 +73,11 @@ export function SheetFrame({
 
   const dragGesture = Gesture.Pan()
     .onUpdate(({ translationY }) => dragOffset.set(Math.max(0, translationY)))
-    .onEnd(({ translationY, velocityY }) => {
-      if (translationY > DISMISS_DISTANCE || velocityY > DISMISS_VELOCITY) scheduleOnRN(onClose);
-      // The owner may keep the sheet open, for instance to ask about unsaved text.
-      dragOffset.set(withTiming(0, TIMING));
+    .onEnd(({ translationY, velocityY }, isCompleted) => {
+      const isDismissed = isCompleted && (translationY > DISMISS_DISTANCE || velocityY > DISMISS_VELOCITY);
+      if (isDismissed) scheduleOnRN(onClose);
+      // The owner may keep the sheet open. The delay keeps a card that does close from rising first.
+      dragOffset.set(withDelay(isDismissed ? TIMING.duration : 0, withTiming(0, TIMING)));
     });
 
   const scrimStyle = useAnimatedStyle(() => ({ opacity: openFraction.get() }));
@@ -90,12 +93,17 @@ export function SheetFrame({
   };
 
   return (
-    <View aria-hidden={!isTop} style={[styles.overlay, margins, isClosing && styles.closing]}>
+    <View
+      aria-hidden={!isTop}
+      collapsable={false}
+      style={[styles.overlay, margins, isClosing && styles.closing]}
+    >
       <Animated.View style={[styles.scrim, scrimStyle]}>
         <Pressable
           role="button"
           aria-label="Dismiss"
-          onPress={() => (Keyboard.isVisible() ? Keyboard.dismiss() : onClose())}
+          // React Native's `Keyboard.dismiss` has no effect on the keyboard of the terminal's WebView.
+          onPress={() => (KeyboardController.isVisible() ? KeyboardController.dismiss() : onClose())}
           style={styles.fill}
         />
       </Animated.View>

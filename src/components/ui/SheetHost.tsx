@@ -1,5 +1,5 @@
 import { createContext, type ReactElement, type ReactNode, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { createStore, type StoreApi, useStore } from 'zustand';
 
 import type { SheetProps } from './Sheet';
@@ -19,6 +19,10 @@ interface SheetStack {
   removeSheet(id: string): void;
 }
 
+function getTopSheetId(entries: SheetEntry[]): string | undefined {
+  return entries.filter(({ isClosing }) => !isClosing).pop()?.id;
+}
+
 function createSheetStack(): StoreApi<SheetStack> {
   return createStore<SheetStack>((set, get) => ({
     entries: [],
@@ -28,10 +32,12 @@ function createSheetStack(): StoreApi<SheetStack> {
       entries[index === -1 ? entries.length : index] = { id, props, isClosing: false };
       set({ entries });
     },
-    closeSheet: (id) =>
-      set({
-        entries: get().entries.map((entry) => (entry.id === id ? { ...entry, isClosing: true } : entry)),
-      }),
+    closeSheet(id: string): void {
+      const { entries } = get();
+      // The sheet's field would otherwise keep the keyboard open until the exit animation ends.
+      if (id === getTopSheetId(entries)) Keyboard.dismiss();
+      set({ entries: entries.map((entry) => (entry.id === id ? { ...entry, isClosing: true } : entry)) });
+    },
     removeSheet: (id) => set({ entries: get().entries.filter((entry) => entry.id !== id) }),
   }));
 }
@@ -45,7 +51,7 @@ export const SheetStackContext = createContext<StoreApi<SheetStack> | null>(null
 export function SheetHost({ children }: { children: ReactNode }): ReactElement {
   const [sheetStack] = useState(createSheetStack);
   const { entries, removeSheet } = useStore(sheetStack);
-  const topSheetId = entries.filter(({ isClosing }) => !isClosing).pop()?.id;
+  const topSheetId = getTopSheetId(entries);
 
   return (
     <SheetStackContext value={sheetStack}>
