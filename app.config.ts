@@ -101,6 +101,7 @@ const config: ExpoConfig = {
     ],
     'react-native-quick-crypto',
     './plugins/withAndroidDrawables.ts',
+    './plugins/withAndroidLifecycle.ts',
     './plugins/withAndroidTheme.ts',
     './plugins/withTransferService.ts',
   ],

@@ -1,6 +1,13 @@
 import type MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import type { SFSymbol } from 'expo-symbols';
 
+declare module 'sf-symbols-typescript' {
+  /** Limits `SFSymbol` to the symbols of iOS 16.4, the minimum system. */
+  interface Overrides {
+    SFSymbolsVersion: '4.2';
+  }
+}
+
 interface IconGlyphs {
   symbol: SFSymbol;
   material: keyof typeof MaterialCommunityIcons.glyphMap;
@@ -36,7 +43,7 @@ export const icons = {
   keyboardHide: { symbol: 'keyboard.chevron.compact.down', material: 'keyboard-close-outline' },
   key: { symbol: 'key', material: 'key-outline' },
   keyAdd: { symbol: 'key.fill', material: 'key-plus' },
-  keyRejected: { symbol: 'key.slash', material: 'key-remove' },
+  keyRejected: { symbol: 'lock.slash', material: 'key-remove' },
   password: { symbol: 'ellipsis.rectangle', material: 'dialpad' },
   lock: { symbol: 'lock', material: 'lock-outline' },
   shield: { symbol: 'checkmark.shield', material: 'shield-check-outline' },

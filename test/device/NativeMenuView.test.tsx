@@ -1,5 +1,5 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
-import { Platform, Pressable } from 'react-native';
+import { Platform, Pressable, processColor } from 'react-native';
 import ContextMenu from 'react-native-context-menu-view';
 
 import { colors } from '@/constants/theme';
@@ -40,7 +40,7 @@ it('describes its items in the form that the platform supports', () => {
         { inlineChildren: true, actions: [{ selected: true }, { systemIcon: 'folder.badge.plus' }] },
         {
           inlineChildren: true,
-          actions: [{ title: 'Delete', destructive: true, titleColor: colors.danger }],
+          actions: [{ title: 'Delete', destructive: true, titleColor: processColor(colors.danger) }],
         },
       ],
       default: [

@@ -3,7 +3,7 @@ import { setImmediate } from 'node:timers/promises';
 import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from 'expo-network';
 import { AppState } from 'react-native';
 
-import { networkMonitor } from '@/services/device/networkMonitor';
+import { networkMonitor, OFFLINE_POLL_INTERVAL_MS } from '@/services/device/networkMonitor';
 
 jest.mock('expo-network', () => ({ addNetworkStateListener: jest.fn(), getNetworkStateAsync: jest.fn() }));
 
@@ -16,7 +16,10 @@ function subscribe() {
   return { states, unsubscribe, emitState };
 }
 
+afterEach(() => jest.useRealTimers());
+
 beforeEach(() => {
+  jest.useFakeTimers({ doNotFake: ['nextTick'] });
   jest.mocked(addNetworkStateListener).mockReturnValue({ remove: removeListener });
   jest.mocked(getNetworkStateAsync).mockResolvedValue({ isConnected: true });
 });
@@ -62,6 +65,17 @@ it('queries again when the app becomes active', async () => {
   await setImmediate();
 
   expect(states).toEqual([false, true]);
+});
+
+it('queries while offline, until the network is back', async () => {
+  const { states, emitState } = subscribe();
+  emitState({ isConnected: false });
+  jest.mocked(getNetworkStateAsync).mockResolvedValueOnce({ isConnected: false });
+
+  await jest.advanceTimersByTimeAsync(2 * OFFLINE_POLL_INTERVAL_MS);
+
+  expect(states).toEqual([false, true]);
+  expect(jest.getTimerCount()).toBe(0);
 });
 
 it('reports nothing after the unsubscription', async () => {

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Platform } from 'react-native';
+import { Platform, processColor } from 'react-native';
 import ContextMenu, { type ContextMenuAction } from 'react-native-context-menu-view';
 
 import { icons } from '@/constants/icons';
@@ -31,7 +31,8 @@ function toIosActions(sections: MenuItem[][]): ContextMenuAction[] {
       inlineChildren: true,
       actions: items.map((item) => ({
         title: item.label,
-        titleColor: getItemColor(item, colors.textPrimary),
+        // The library converts the colours of top-level actions only, and its native side rejects a string.
+        titleColor: processColor(getItemColor(item, colors.textPrimary)) as unknown as string,
         systemIcon: item.icon && icons[item.icon].symbol,
         destructive: item.isDestructive ?? false,
         selected: item.isSelected ?? false,

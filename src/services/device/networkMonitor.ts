@@ -3,16 +3,22 @@ import { AppState } from 'react-native';
 
 import type { NetworkMonitor } from '@/services/Services';
 
+/** Android reports no network while it blocks an app in the background, and Expo has no event for the unblocking. */
+export const OFFLINE_POLL_INTERVAL_MS = 2000;
+
 export const networkMonitor: NetworkMonitor = {
   subscribe(listener) {
     /** Counts events and the unsubscription, either of which makes a query in flight obsolete. */
     let revision = 0;
     let wasOnline: boolean | undefined;
+    let pollTimer: ReturnType<typeof setTimeout> | undefined;
 
     function reportState({ isConnected }: NetworkState): void {
       revision++;
       // `isInternetReachable` is false on a LAN without internet, where servers are still reachable.
       const isOnline = isConnected !== false;
+      clearTimeout(pollTimer);
+      if (!isOnline) pollTimer = setTimeout(() => void queryState(), OFFLINE_POLL_INTERVAL_MS);
       if (isOnline === wasOnline) return;
       wasOnline = isOnline;
       listener(isOnline);
@@ -36,6 +42,7 @@ export const networkMonitor: NetworkMonitor = {
 
     return () => {
       revision++;
+      clearTimeout(pollTimer);
       for (const subscription of subscriptions) subscription.remove();
     };
   },

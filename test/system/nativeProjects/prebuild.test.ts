@@ -67,6 +67,14 @@ describe('Android', () => {
     ]);
   });
 
+  it('keeps the activity when a keyboard connects, the device rotates or the text size changes', () => {
+    const configChanges = AndroidConfig.Manifest.getMainActivityOrThrow(manifest).$['android:configChanges'];
+
+    expect(configChanges?.split('|')).toEqual(
+      expect.arrayContaining(['keyboard', 'navigation', 'orientation', 'fontScale']),
+    );
+  });
+
   it('keeps secrets out of backups and device transfers', () => {
     expect(AndroidConfig.Manifest.getMainApplicationOrThrow(manifest).$).toMatchObject({
       'android:allowBackup': 'false',
