@@ -55,8 +55,8 @@ export class MemoryTree {
   readonly user: Account;
   /** A write that would take the total file size past this limit fails with `noSpace`. */
   capacityBytes = Infinity;
-  /** Runs before each operation and each chunk. It may throw to fail the operation, or wait to delay it. */
-  onOperation?: (operation: FileOperation, path: string) => void | Promise<void>;
+  /** Runs before each operation and each chunk. It may throw to fail it, or return a promise to delay it. */
+  onOperation?: (operation: FileOperation, path: string) => unknown;
   private readonly root: DirectoryNode;
 
   constructor(username: string = 'deploy') {

@@ -40,7 +40,5 @@ export function openTab(name: 'Connections' | 'Transfers' | 'Settings') {
 /** Presses Android's back button. The system sends it to the topmost Modal, if one is open. */
 export async function pressAndroidBack() {
   const modal = screen.UNSAFE_queryAllByType(Modal).findLast(({ props }) => props.visible);
-  await runInAct(() =>
-    modal ? modal.props.onRequestClose() : DeviceEventEmitter.emit('hardwareBackPress'),
-  );
+  await runInAct(() => (modal ? modal.props.onRequestClose() : DeviceEventEmitter.emit('hardwareBackPress')));
 }
