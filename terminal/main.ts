@@ -1,7 +1,8 @@
 import { FitAddon } from '@xterm/addon-fit';
 import type { Terminal } from '@xterm/xterm';
 
-import { type AppMessage, decodeBase64, encodeBase64 } from '../src/lib/terminal/messages';
+import type { AppMessage } from '../src/lib/terminal/messages';
+import { decodeBase64, encodeBase64 } from '../src/lib/text/base64';
 import { listenToApp, postToApp } from './bridge';
 import { CommandRunner } from './CommandRunner';
 import { copyText } from './copyText';

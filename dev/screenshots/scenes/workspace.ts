@@ -184,10 +184,8 @@ export const scenes: Scene[] = [
       await page.evaluate(() => {
         const tree = fakeDevice.network.servers.get('srv.example.test')?.tree;
         if (!tree) return;
-        tree.onOperation = Promise.reject.bind(
-          Promise,
-          new Error('The server does not offer SFTP — files are unavailable'),
-        );
+        tree.onOperation = () =>
+          Promise.reject(new Error('The server does not offer SFTP — files are unavailable'));
       });
       await openProfile(page, 'web-prod');
       await getElement(page, 'Open terminal').waitFor();

@@ -1,4 +1,4 @@
-import { encodeBase64 } from '../terminal/messages';
+import { encodeBase64 } from '../text/base64';
 import { followLink } from './entryLookup';
 import { isFileError } from './FileError';
 import type { FileSystem } from './FileSystem';

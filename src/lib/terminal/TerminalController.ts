@@ -1,14 +1,8 @@
 import { type ConnError, toConnError } from '../errors';
 import type { Shell, ShellEnd, SshTransport } from '../ssh/SshTransport';
+import { decodeBase64, encodeBase64 } from '../text/base64';
 import { buildChangeDirectoryCommand } from './buildChangeDirectoryCommand';
-import {
-  type AppMessage,
-  decodeBase64,
-  encodeBase64,
-  type PageMessage,
-  type PageOptions,
-  type TerminalSize,
-} from './messages';
+import { type AppMessage, type PageMessage, type PageOptions, type TerminalSize } from './messages';
 import { OutputPump } from './OutputPump';
 
 export type ShellState =

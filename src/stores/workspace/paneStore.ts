@@ -109,7 +109,8 @@ export function createPaneStore(settings: SettingsStore, source: PaneSource): Pa
       for (const scrolledPath of scrollIndexes.keys()) {
         if (!isWithinPath(path, scrolledPath)) scrollIndexes.delete(scrolledPath);
       }
-      setWithRows({ ...INITIAL_VIEW, path, entries: loader.restoreEntries() });
+      const isLoading = source.getFileSystem(path) !== null;
+      setWithRows({ ...INITIAL_VIEW, path, isLoading, entries: loader.restoreEntries() });
     }
 
     async function openStartDirectory(fileSystem: FileSystem): Promise<void> {

@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { findElement, pressAndroidBack, pressElement } from '../../support/app/actions';
+import { enterText, findElement, pressAndroidBack, pressElement } from '../../support/app/actions';
+import { answerDialog } from '../../support/app/dialogs';
 import { chooseEntryAction, expectRows, renderWorkspace } from '../../support/app/renderWorkspace';
 
 it('leaves selection, and then goes up a directory', async () => {
@@ -32,4 +33,13 @@ it('closes a sheet, and then the viewer, without going up', async () => {
   await findElement('content');
   await pressAndroidBack();
   await expectRows('remote', ['a.txt']);
+});
+
+it('asks before it leaves an edit, and returns to the viewer', async () => {
+  await renderWorkspace({ 'a.txt': 'content' });
+  for (const name of ['a.txt', 'Open', 'Edit']) await pressElement(name);
+  await enterText('File content', 'edited');
+  await pressAndroidBack();
+  await answerDialog('Discard');
+  expect(await findElement('content')).toBeOnTheScreen();
 });

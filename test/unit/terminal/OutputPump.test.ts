@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { decodeBase64, encodeBase64 } from '@/lib/terminal/messages';
+import { decodeBase64, encodeBase64 } from '@/lib/text/base64';
 import { OutputHistory } from '@/lib/terminal/OutputHistory';
 import {
   MAX_MESSAGE_BYTES,

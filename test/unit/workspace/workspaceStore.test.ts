@@ -1,20 +1,8 @@
-import type { StoreApi } from 'zustand';
-
-import { createTransferStore } from '@/stores/transferStore';
-import { createWorkspaceStore } from '@/stores/workspaceStore';
-
 import { FakeDevice } from '../../../dev/fakes/FakeDevice';
-import { startCoreStores } from '../../support/stores/startCoreStores';
+import { startWorkspace, waitForState } from '../../support/stores/startWorkspace';
 
 const HOST = 'srv.example.test';
 const HOME = '/home/deploy';
-
-function waitForState<State>(store: StoreApi<State>, isReached: (state: State) => unknown) {
-  return new Promise<State>((resolve) => {
-    if (isReached(store.getState())) resolve(store.getState());
-    store.subscribe((state) => isReached(state) && resolve(state));
-  });
-}
 
 async function connectWorkspace(defaultRemotePath?: string) {
   const device = new FakeDevice();
@@ -24,30 +12,10 @@ async function connectWorkspace(defaultRemotePath?: string) {
   tree.addSymlink(`${HOME}/link`, 'logs');
   device.trustHost(HOST);
   const profile = device.addProfile({ name: 'web', host: HOST, defaultRemotePath });
-  const core = await startCoreStores(device);
-  const workspace = createWorkspaceStore(core, device, createTransferStore(core, device))
-    .getState()
-    .getWorkspace('web');
-  const pane = workspace.panes.remote;
-  await core.connect('web');
-  await waitForState(pane, ({ entries }) => entries);
-
-  return {
-    core,
-    profile,
-    tree,
-    pane,
-    deleteEntries: (...names: string[]) =>
-      workspace.deleteEntries(
-        'remote',
-        pane.getState().rows.filter(({ name }) => names.includes(name)),
-      ),
-    async answerDialog(isConfirmed = true) {
-      const [dialog] = (await waitForState(core.dialogs, ({ queue }) => queue.length > 0)).queue;
-      dialog.respond(isConfirmed ? 'confirm' : null);
-      return dialog;
-    },
-  };
+  const fixture = await startWorkspace(device, 'web');
+  await fixture.core.connect('web');
+  await waitForState(fixture.pane, ({ entries }) => entries);
+  return { ...fixture, profile, tree };
 }
 
 it.each([

@@ -13,6 +13,7 @@ import { formatCount } from '@/lib/text/format';
 import { useBarClearance } from '../bar/useBarClearance';
 import { SIDES } from '../sides';
 import type { PaneController } from '../usePaneController';
+import { useWorkspaceLayout } from '../useWorkspaceLayout';
 import { FileList } from './FileList';
 import { formatPaneSummary } from './formatPaneSummary';
 import { LocalRootList } from './LocalRootList';
@@ -58,7 +59,9 @@ function PaneBody({ controller, hasTitle, isDisconnected }: PaneProps): ReactEle
   const path = useStore(pane, (state) => state.path);
   const error = useStore(pane, (state) => state.error);
   const hasListing = useStore(pane, (state) => state.entries !== null);
-  const paddingBottom = useBarClearance() / 2;
+  const barClearance = useBarClearance();
+  // Only the single-pane layout always has the bar. An EmptyState has half of the clearance itself.
+  const paddingBottom = useWorkspaceLayout() === 'single' ? barClearance / 2 : 0;
 
   if (side === 'local' && path === '/') return <LocalRootList controller={controller} />;
   if (!hasListing && isDisconnected) {

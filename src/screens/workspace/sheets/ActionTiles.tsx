@@ -21,7 +21,13 @@ export function ActionTiles({ actions }: { actions: MenuItem[] }): ReactElement 
           style={({ pressed }) => [styles.tile, isWrapped && styles.wrappedTile, pressed && styles.pressed]}
         >
           {icon && <Icon name={icon} color={isDestructive ? 'danger' : 'accent'} />}
-          <Text variant="metadata" color={isDestructive ? 'danger' : 'textPrimary'} style={styles.label}>
+          <Text
+            variant="metadata"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            color={isDestructive ? 'danger' : 'textPrimary'}
+            style={styles.label}
+          >
             {label}
           </Text>
         </Pressable>
