@@ -10,6 +10,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { ErrorBoundary } from '@/components/ErrorBoundary';
 import { StorageNotice } from '@/components/StorageNotice';
+import { TransferKeepAwake } from '@/components/transfers/TransferKeepAwake';
 import { DialogHost } from '@/components/ui/DialogHost';
 import { SheetHost } from '@/components/ui/SheetHost';
 import { ToastHost } from '@/components/ui/ToastHost';
@@ -64,6 +65,7 @@ export function App({ services }: { services: Services }): ReactElement | null {
             <ErrorBoundary>
               <AppLayers />
             </ErrorBoundary>
+            <TransferKeepAwake />
             <DialogHost />
             <ToastHost />
           </AppContext>

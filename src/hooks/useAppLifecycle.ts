@@ -19,6 +19,7 @@ export function useAppLifecycle(services: Services, stores: AppStores): boolean 
 
   useEffect(() => {
     const subscription = AppState.addEventListener('change', (status) => {
+      if (status !== 'inactive') stores.transfers.getState().setInBackground(status === 'background');
       if (status !== 'active') return;
       stores.sessions.getState().checkConnections();
       void stores.directories.getState().checkAccess();

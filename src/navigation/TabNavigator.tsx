@@ -1,6 +1,6 @@
 import { type BottomTabNavigationOptions, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon } from '@/components/ui/Icon';
@@ -16,6 +16,8 @@ import type { TabParams } from './routes';
 const Tab = createBottomTabNavigator<TabParams>();
 const MAX_BADGE_COUNT = 99;
 const TAB_BAR_HEIGHT = 54;
+/** In landscape, each label is beside its icon. */
+const LANDSCAPE_TAB_BAR_HEIGHT = 44;
 
 function createTabOptions(label: string, icon: IconName, focusedIcon: IconName): BottomTabNavigationOptions {
   return {
@@ -28,6 +30,8 @@ function createTabOptions(label: string, icon: IconName, focusedIcon: IconName):
 
 export function TabNavigator(): ReactElement {
   const { bottom: bottomInset } = useSafeAreaInsets();
+  const { width, height } = useWindowDimensions();
+  const barHeight = width > height ? LANDSCAPE_TAB_BAR_HEIGHT : TAB_BAR_HEIGHT;
   const transferCount = useUnfinishedTransferCount();
   const transfersLabel = transferCount === 0 ? 'Transfers' : `Transfers, ${transferCount} unfinished`;
   const badge = transferCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : transferCount || undefined;
@@ -38,7 +42,7 @@ export function TabNavigator(): ReactElement {
         headerShown: false,
         tabBarActiveTintColor: colors.accent,
         tabBarInactiveTintColor: colors.textTertiary,
-        tabBarStyle: [styles.bar, { height: TAB_BAR_HEIGHT + bottomInset }],
+        tabBarStyle: [styles.bar, { height: barHeight + bottomInset }],
         tabBarLabelStyle: styles.label,
         tabBarBadgeStyle: styles.badge,
       }}

@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { colors, radii, spacing } from '@/constants/theme';
 import { useCopyText } from '@/hooks/useCopyText';
+import { useMessageText } from '@/hooks/useMessageText';
 import type { ConnError } from '@/lib/errors';
-import { escapeControlCharacters } from '@/lib/text/escapeControlCharacters';
 
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -19,8 +19,9 @@ interface DetailBoxProps {
 
 /** Technical text on black, with a copy button. */
 export function DetailBox({ text, caption, subject, isDanger }: DetailBoxProps): ReactElement {
+  const getMessageText = useMessageText();
   const copyText = useCopyText();
-  const displayedText = escapeControlCharacters(text, true);
+  const displayedText = getMessageText(text, true);
 
   return (
     <View style={[styles.box, isDanger && styles.dangerBox]}>

@@ -2,12 +2,13 @@ import { NotificationFeedbackType, notificationAsync } from 'expo-haptics';
 import { type ReactElement, useEffect } from 'react';
 
 import { useAppStore } from '@/hooks/useApp';
-import { escapeControlCharacters } from '@/lib/text/escapeControlCharacters';
+import { useMessageText } from '@/hooks/useMessageText';
 
 import { DialogView } from './DialogView';
 
 /** Shows the dialog store's queue, one dialog at a time. */
 export function DialogHost(): ReactElement | null {
+  const getMessageText = useMessageText();
   const dialog = useAppStore('dialogs', (state) => state.queue[0]);
 
   useEffect(() => {
@@ -20,8 +21,8 @@ export function DialogHost(): ReactElement | null {
     <DialogView
       key={dialog.id}
       {...dialog}
-      title={escapeControlCharacters(dialog.title)}
-      message={dialog.message && escapeControlCharacters(dialog.message, true)}
+      title={getMessageText(dialog.title)}
+      message={dialog.message && getMessageText(dialog.message, true)}
     />
   );
 }

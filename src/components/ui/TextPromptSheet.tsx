@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 
+import { useMessageText } from '@/hooks/useMessageText';
 import { getErrorMessage } from '@/lib/errors';
-import { escapeControlCharacters } from '@/lib/text/escapeControlCharacters';
 
 import { Button } from './Button';
 import { ButtonStack } from './ButtonStack';
@@ -33,6 +33,7 @@ export function TextPromptSheet({
   onClose,
   ...heroProps
 }: TextPromptSheetProps): ReactElement {
+  const getMessageText = useMessageText();
   const [text, setText] = useState(initialText);
   const [submitError, setSubmitError] = useState(field.error);
   const [isSubmitting, setIsSubmitting] = useState(false);
@@ -51,7 +52,7 @@ export function TextPromptSheet({
       await onSubmit(text);
       onClose();
     } catch (error) {
-      setSubmitError(escapeControlCharacters(getErrorMessage(error)));
+      setSubmitError(getMessageText(getErrorMessage(error)));
       setIsSubmitting(false);
     }
   }

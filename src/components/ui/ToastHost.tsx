@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { IconName } from '@/constants/icons';
 import { type ColorName, spacing } from '@/constants/theme';
 import { useAppStore } from '@/hooks/useApp';
-import { escapeControlCharacters } from '@/lib/text/escapeControlCharacters';
+import { useMessageText } from '@/hooks/useMessageText';
 import type { Toast, ToastTone } from '@/stores/toastStore';
 
 import { FloatingSurface } from './FloatingSurface';
@@ -20,11 +20,12 @@ const TONES: Record<ToastTone, { icon: IconName; color: ColorName; durationMs: n
 };
 
 function ToastView({ toast }: { toast: Toast }): ReactElement {
+  const getMessageText = useMessageText();
   const hideToast = useAppStore('toasts', (state) => state.hideToast);
   const { top } = useSafeAreaInsets();
   const entryFraction = useSharedValue(0);
   const { icon, color, durationMs } = TONES[toast.tone];
-  const message = escapeControlCharacters(toast.message);
+  const message = getMessageText(toast.message);
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(message);
