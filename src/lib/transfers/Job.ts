@@ -25,7 +25,6 @@ export interface Run {
 /** A transfer with the state that only the queue needs. */
 export class Job {
   run: Run | null = null;
-  hasRun = false;
   /** The answer that the user applied to all conflicts of the batch. */
   conflictResolution: ConflictResolution | null = null;
   private stored: StoredTransfer | null = null;
@@ -33,6 +32,8 @@ export class Job {
   constructor(
     public transfer: Transfer,
     public journal: Journal = new Journal(),
+    /** True if a run, of this or an earlier process, may have written to the destination. */
+    public hasRun: boolean = false,
   ) {}
 
   /** Copies the progress of the run into `transfer`. */

@@ -71,11 +71,6 @@ export class Journal {
     this.settledChecksum = checkpoint?.settledChecksum ?? 0;
   }
 
-  /** Returns whether an earlier run may have written to the destination. */
-  hasStarted(): boolean {
-    return this.isStale || this.nextPartialIndex > 0;
-  }
-
   /** Returns whether `item` was copied or skipped. */
   isSettled({ path }: PlanItem): boolean {
     return this.lastStartedPath !== null && path <= this.lastStartedPath && !this.pendingItems.has(path);

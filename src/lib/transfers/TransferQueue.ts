@@ -193,7 +193,7 @@ export class TransferQueue {
   /** Adds what `getStoredQueue` returned before the app ended. */
   restore({ transfers, cleanups }: StoredQueue): void {
     for (const { transfer, checkpoint } of transfers.map(interruptTransfer)) {
-      this.jobs.set(transfer.id, new Job(transfer, new Journal(checkpoint ?? undefined)));
+      this.jobs.set(transfer.id, new Job(transfer, new Journal(checkpoint ?? undefined), true));
     }
     for (const cleanup of cleanups) this.cleaner.addCleanup(cleanup);
     this.scheduleJobs();
@@ -276,7 +276,7 @@ export class TransferQueue {
       source: isUpload ? localFileSystem : fileSystem,
       destination: isUpload ? fileSystem : localFileSystem,
       journal,
-      isResumed: job.hasRun || journal.hasStarted(),
+      isResumed: job.hasRun,
       report,
       signal,
       limitOpenFiles: this.limitOpenFiles,

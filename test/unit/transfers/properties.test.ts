@@ -83,7 +83,7 @@ describe.each(DIRECTIONS)('the %s queue under random commands', (direction) => {
     type: fc.constantFrom('pause', 'resume', 'cancel', 'retry', 'disconnect', 'connect', 'limit', 'kill'),
     index: fc.nat(3),
     /** How far the transfers get before the next command, in microtasks. */
-    tickCount: fc.nat(400),
+    tickCount: fc.nat(1000),
   });
 
   it('respects maxConcurrent, never sticks, and ends with exact copies', async () => {
@@ -96,12 +96,17 @@ describe.each(DIRECTIONS)('the %s queue under random commands', (direction) => {
       const fileNames = ['a.bin', 'b.bin', 'c.bin', 'site/large.bin'];
       for (const name of fileNames) fixture.source.addFile(name, createBytes(600 * KIB, name));
       for (const name of createNames(6)) fixture.source.addFile(`site/nested/${name}`);
+      if (conflictPolicy === 'overwrite')
+        for (const name of fileNames) fixture.destination.addFile(name, 'old');
       fixture.onChange = () => {
         const runningCount = fixture.getStatuses().filter((status) => status === 'running').length;
         excessCount = Math.max(excessCount, runningCount - maxConcurrent);
       };
       const ids = await fixture.enqueue('site', 'a.bin', 'b.bin', 'c.bin');
       const connect = async () => fixture.queue.findConnection(SERVER) ?? fixture.connect();
+
+      // As in the app, the queue is stored after each command, so a kill loses the progress since then.
+      let storedQueue = fixture.saveQueue();
 
       for (const { type, index, tickCount } of steps) {
         if (type === 'disconnect') fixture.server.dropConnections();
@@ -111,9 +116,10 @@ describe.each(DIRECTIONS)('the %s queue under random commands', (direction) => {
           fixture.queue.updateSettings({ maxConcurrent, conflictPolicy });
         } else if (type === 'kill') {
           maxConcurrent = 2;
-          fixture.restartApp();
+          fixture.restartApp(storedQueue);
           await flushPromises();
         } else fixture.queue[type]([ids[index]!]);
+        storedQueue = fixture.saveQueue();
         for (let tick = 0; tick < tickCount; tick += 1) await Promise.resolve();
       }
       await connect();
