@@ -57,6 +57,8 @@ export interface WriteOptions {
   isExclusive?: boolean;
   /** Permission bits of a new file, before the server's umask. Defaults to 0o666. */
   mode?: number;
+  /** `close` flushes the file to disk, where the destination offers that. The device always does. */
+  isDurable?: boolean;
   /** The final file size, if known. It only sizes the pipeline. */
   expectedSize?: number;
   /** Called when `confirmedOffset` grows: every byte before it is acknowledged by the destination. */

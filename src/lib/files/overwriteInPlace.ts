@@ -60,7 +60,10 @@ export async function overwriteInPlace(
 
   let isOpened = false;
   try {
-    return await writeContent(fileSystem, target.path, content, { onOpen: () => (isOpened = true) });
+    return await writeContent(fileSystem, target.path, content, {
+      isDurable: true,
+      onOpen: () => (isOpened = true),
+    });
   } catch (error) {
     // If the connection failed during the open, the server may have truncated the file all the same.
     const isUntouched = !isOpened && error instanceof FileError;

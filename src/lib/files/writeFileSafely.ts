@@ -52,7 +52,7 @@ async function resolveTarget(fileSystem: FileSystem, existing: FileEntry): Promi
 /** Writes the partial file from `offset`. Returns the error, instead of throwing it, if it cannot be opened. */
 async function writePartial(
   fileSystem: FileSystem,
-  { content, signal, onPartial }: SafeWriteRequest,
+  { content, existing, signal, onPartial }: SafeWriteRequest,
   { path, offset }: PartialFile,
   mode?: number,
 ): Promise<PartialFile | FileError> {
@@ -64,6 +64,8 @@ async function writePartial(
       mode,
       signal,
       isExclusive: offset === 0,
+      // Otherwise a power cut after the rename could lose both versions.
+      isDurable: existing !== null,
       onOpen: () => (isOpened = true),
       onProgress: (confirmedOffset) => onPartial({ path, offset: confirmedOffset }),
     });

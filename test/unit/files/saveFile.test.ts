@@ -75,6 +75,15 @@ describe('saveFile', () => {
     },
   );
 
+  it('asks for a flush to disk only when it replaces a file', async () => {
+    const transport = await connectToFakeServer(server);
+    const writeStream = jest.spyOn(transport, 'writeStream');
+
+    for (const path of [PATH, '/srv/new.conf']) await saveFile(transport, path, Buffer.from(NEW_TEXT));
+
+    expect(writeStream.mock.calls.map(([, options]) => options?.isDurable)).toEqual([true, false]);
+  });
+
   it('writes through a symlink', async () => {
     tree.addSymlink('/home/deploy/link', PATH);
 
