@@ -1,4 +1,5 @@
 import type { SortKey } from '../storage/records';
+import { foldText, getFoldedKey } from '../text/naturalOrder';
 import { canEnterEntry } from './entryKinds';
 import type { FileEntry } from './FileSystem';
 import { BATCH_SIZE, createCheckpoint, sortInSlices, type Comparator } from './sortInSlices';
@@ -17,25 +18,9 @@ export interface IndexedEntry {
   nameKey: string;
 }
 
-const NON_ASCII_CHARACTER = /[^\0-\x7f]/;
-const COMBINING_ACCENTS = /[\u0300-\u036f]/g;
-const NUMBERS = /0*(\d+)/g;
-
-/** Removes case and accents. `normalize` is a slow platform call on Hermes, so ASCII skips it. */
-function foldText(text: string): string {
-  const lowerCaseText = text.toLowerCase();
-  if (!NON_ASCII_CHARACTER.test(lowerCaseText)) return lowerCaseText;
-  return lowerCaseText.normalize('NFD').replace(COMBINING_ACCENTS, '');
-}
-
-/** Prefixes a number with its digit count, so that a longer number compares as greater. */
-function encodeNumber(_match: string, digits: string): string {
-  return `0${String.fromCharCode(digits.length)}${digits}`;
-}
-
 function indexEntry(entry: FileEntry): IndexedEntry {
   const foldedName = foldText(entry.name);
-  const nameKey = foldedName.replace(NUMBERS, encodeNumber);
+  const nameKey = getFoldedKey(foldedName);
   return { entry, isDirectory: canEnterEntry(entry), foldedName, nameKey };
 }
 

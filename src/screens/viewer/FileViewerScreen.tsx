@@ -12,6 +12,7 @@ import { colors, spacing } from '@/constants/theme';
 import { useAppStore, useServices, useStores } from '@/hooks/useApp';
 import { useBottomInset } from '@/hooks/useBottomInset';
 import { useCopyText } from '@/hooks/useCopyText';
+import { useMessageText } from '@/hooks/useMessageText';
 import type { ViewedFile } from '@/lib/files/loadViewedFile';
 import { getBaseName } from '@/lib/files/paths';
 import { getDominantLineEnding } from '@/lib/files/textDocument';
@@ -36,6 +37,7 @@ export function FileViewerScreen({ route }: RootScreenProps<'FileViewer'>): Reac
   const { localFileSystem } = useServices();
   const { dialogs, workspaces } = useStores();
   const bottomInset = useBottomInset();
+  const formatMessage = useMessageText();
   const copyText = useCopyText();
   const session = useAppStore('sessions', (state) =>
     side === 'remote' ? state.sessions[sessionId] : undefined,
@@ -100,7 +102,7 @@ export function FileViewerScreen({ route }: RootScreenProps<'FileViewer'>): Reac
             icon="warning"
             iconColor="warning"
             title="Cannot open this file"
-            message={escapeControlCharacters(error.message)}
+            message={formatMessage(error.message)}
           >
             <ErrorDetail error={error} />
             <Button label="Try again" onPress={reloadFile} />

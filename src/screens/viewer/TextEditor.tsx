@@ -12,6 +12,7 @@ import { colors, spacing } from '@/constants/theme';
 import { useStores } from '@/hooks/useApp';
 import { useBottomInset } from '@/hooks/useBottomInset';
 import { useCopyText } from '@/hooks/useCopyText';
+import { useMessageText } from '@/hooks/useMessageText';
 import { type ConnError, toConnError } from '@/lib/errors';
 import {
   decodeViewedText,
@@ -22,7 +23,6 @@ import {
 import { getParentPath } from '@/lib/files/paths';
 import { saveFile } from '@/lib/files/saveFile';
 import { encodeTextDocument } from '@/lib/files/textDocument';
-import { escapeControlCharacters } from '@/lib/text/escapeControlCharacters';
 
 import { CODE_STYLE } from './TextLines';
 import type { FileLocation } from './useViewedFile';
@@ -62,6 +62,7 @@ interface TextEditorProps {
 export function TextEditor({ location, name, file, banner, onClose }: TextEditorProps): ReactElement {
   const { workspace, side, path } = location;
   const { dialogs, toasts } = useStores();
+  const formatMessage = useMessageText();
   const copyText = useCopyText();
   const [text, setText] = useState(file.document.text);
   const [isSaving, setIsSaving] = useState(false);
@@ -134,7 +135,7 @@ export function TextEditor({ location, name, file, banner, onClose }: TextEditor
           icon="warning"
           color="danger"
           title="Not saved. Your edit is kept."
-          message={escapeControlCharacters(`${saveError.message}\n${saveError.detail}`.trim(), true)}
+          message={formatMessage(`${saveError.message}\n${saveError.detail}`.trim(), true)}
           style={styles.banner}
         >
           <IconButton

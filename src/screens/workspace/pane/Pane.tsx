@@ -7,7 +7,7 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Text } from '@/components/ui/Text';
 import { colors, spacing } from '@/constants/theme';
-import { escapeControlCharacters } from '@/lib/text/escapeControlCharacters';
+import { useMessageText } from '@/hooks/useMessageText';
 import { formatCount } from '@/lib/text/format';
 
 import { useBarClearance } from '../bar/useBarClearance';
@@ -59,6 +59,7 @@ function PaneBody({ controller, hasTitle, isDisconnected }: PaneProps): ReactEle
   const path = useStore(pane, (state) => state.path);
   const error = useStore(pane, (state) => state.error);
   const hasListing = useStore(pane, (state) => state.entries !== null);
+  const formatMessage = useMessageText();
   const barClearance = useBarClearance();
   // Only the single-pane layout always has the bar. An EmptyState has half of the clearance itself.
   const paddingBottom = useWorkspaceLayout() === 'single' ? barClearance / 2 : 0;
@@ -89,7 +90,7 @@ function PaneBody({ controller, hasTitle, isDisconnected }: PaneProps): ReactEle
           icon="warning"
           color="warning"
           title="Could not refresh"
-          message={escapeControlCharacters(error.message)}
+          message={formatMessage(error.message)}
           style={styles.banner}
         >
           <Button label="Try again" variant="secondary" size="small" onPress={pane.getState().refresh} />

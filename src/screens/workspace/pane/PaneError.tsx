@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
 import { ErrorDetail } from '@/components/ui/DetailBox';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { useMessageText } from '@/hooks/useMessageText';
 import type { ConnError } from '@/lib/errors';
 import { FileError, isFileError } from '@/lib/files/FileError';
 import { getParentPath, splitPath } from '@/lib/files/paths';
-import { escapeControlCharacters } from '@/lib/text/escapeControlCharacters';
 
 import type { PaneController } from '../usePaneController';
 import { ACCESS_LOST_LABEL } from './LocalRootList';
@@ -20,8 +20,9 @@ interface PaneErrorProps {
 /** Shown in place of the rows if there is no listing. */
 export function PaneError({ controller, path, error }: PaneErrorProps): ReactElement {
   const { openDirectory, refresh } = controller.pane.getState();
+  const formatMessage = useMessageText();
   const [rootId] = splitPath(path ?? '');
-  const message = escapeControlCharacters(error.message);
+  const message = formatMessage(error.message);
   const retryButton = <Button label="Try again" variant="secondary" onPress={refresh} />;
 
   if (isFileError(error, 'accessLost') && rootId !== undefined) {
