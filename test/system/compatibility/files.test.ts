@@ -81,6 +81,25 @@ describe('entries', () => {
   });
 });
 
+describe('a durable write', () => {
+  it('is flushed to disk, unlike an ordinary one', async () => {
+    const sftpServerPath = findProgram('sftp-server', 'openssh-sftp-server');
+    const { server, transport, directoryPath } = await connect({
+      sftpCommand: `2>"$HOME/sftp.log" ${sftpServerPath} -e -l VERBOSE`,
+    });
+    await writeContent(transport, `${directoryPath}/ordinary`, 'content');
+    await writeContent(transport, `${directoryPath}/durable`, 'content', { isDurable: true });
+    const log = await readFile(path.join(server.homeDirectory, 'sftp.log'), 'utf8');
+    expect(log.match(/fsync ".*"/g)).toEqual([`fsync "${directoryPath}/durable"`]);
+  });
+
+  it('completes on a server without fsync', async () => {
+    const { transport, directoryPath } = await connect({ sftpCommand: 'internal-sftp -P fsync' });
+    await writeContent(transport, `${directoryPath}/a`, 'content', { isDurable: true });
+    expect(await readFile(`${directoryPath}/a`, 'utf8')).toBe('content');
+  });
+});
+
 describe('refusals', () => {
   it('names the path and the operation that a read-only server denies', async () => {
     const { server, transport, directoryPath } = await connect({ sftpCommand: 'internal-sftp -R' });

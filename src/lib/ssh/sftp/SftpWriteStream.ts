@@ -7,7 +7,7 @@ import type { ChannelPool } from './ChannelPool';
 import { explainCreateFailure, explainWriteFailure, refuseExistingPath } from './explainFailure';
 import type { InFlightBudget, Reservation } from './InFlightBudget';
 import type { SftpChannel } from './SftpChannel';
-import { createClientRefusal, getResultOrNull, toFileError } from './sftpErrors';
+import { createClientRefusal, getResultOrNull, isStatusError, toFileError } from './sftpErrors';
 import { closeHandle, type FileHandle, openHandle, statHandle, StripedFile } from './StripedFile';
 
 const { WRITE, CREAT, TRUNC, EXCL } = utils.sftp.OPEN_MODE;
@@ -17,15 +17,16 @@ export async function openWriteStream(
   channel: SftpChannel,
   budget: InFlightBudget,
   path: string,
-  { offset = 0, isExclusive = false, mode = 0o666, expectedSize = 0, onProgress }: WriteOptions,
+  options: WriteOptions,
 ): Promise<WriteStream> {
+  const { offset = 0, isExclusive = false, mode = 0o666, expectedSize = 0 } = options;
   const stripeSlots = pool.getStripeSlots(expectedSize - offset, budget.limit);
   const handle = await budget.measureRoundTrip(() =>
     offset > 0 ? openForResume(channel, path, offset) : createFile(channel, path, isExclusive, mode),
   );
   const file = new StripedFile(pool, handle);
   await file.addStripes(stripeSlots, (stripeChannel) => openHandle(stripeChannel, path, WRITE));
-  return new SftpWriteStream(file, budget, path, offset, onProgress);
+  return new SftpWriteStream(file, budget, path, options);
 }
 
 async function createFile(
@@ -64,6 +65,7 @@ class SftpWriteStream implements WriteStream {
   private readonly file: StripedFile;
   private readonly budget: InFlightBudget;
   private readonly path: string;
+  private readonly isDurable: boolean;
   private readonly onProgress: WriteOptions['onProgress'];
   private readonly pendingWrites = new Set<Promise<void>>();
   /** The end offset, by start offset, of each acknowledged write that lies beyond `confirmedOffset`. */
@@ -77,12 +79,12 @@ class SftpWriteStream implements WriteStream {
     file: StripedFile,
     budget: InFlightBudget,
     path: string,
-    offset: number,
-    onProgress: WriteOptions['onProgress'],
+    { offset = 0, isDurable = false, onProgress }: WriteOptions,
   ) {
     this.file = file;
     this.budget = budget;
     this.path = path;
+    this.isDurable = isDurable;
     this.onProgress = onProgress;
     this.writeOffset = offset;
     this.confirmedOffset = offset;
@@ -106,6 +108,7 @@ class SftpWriteStream implements WriteStream {
   async close(): Promise<void> {
     this.isClosed = true;
     await Promise.all(this.pendingWrites);
+    if (this.isDurable && !this.failure) await this.syncFile();
     await this.file.close().catch((error: unknown) => (this.failure ??= error));
     await this.throwIfFailed();
   }
@@ -113,6 +116,16 @@ class SftpWriteStream implements WriteStream {
   async abort(): Promise<void> {
     this.failure ??= new CancelledError();
     await this.close().catch(() => {});
+  }
+
+  /** fsync flushes the file, so one handle covers the writes of every stripe. */
+  private async syncFile(): Promise<void> {
+    const { channel, id } = this.file.mainHandle;
+    try {
+      await channel.request((sftp, callback) => sftp.ext_openssh_fsync(id, callback));
+    } catch (error) {
+      if (!isStatusError(error, 'unsupported') && !isStatusError(error, 'permission')) this.failure ??= error;
+    }
   }
 
   private async waitForWindow(): Promise<void> {
