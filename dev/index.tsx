@@ -14,6 +14,7 @@ import { FakeDevice } from './fakes/FakeDevice';
 import { addPageStyle } from './standIns/addPageStyle';
 import { BrowserMenuView } from './standIns/BrowserMenuView';
 import { pickBrowserFile } from './standIns/pickBrowserFile';
+import { simulateFontScale } from './standIns/simulateFontScale';
 import { TerminalFrame } from './standIns/TerminalFrame';
 import type { StartOption } from './startOptions';
 
@@ -64,6 +65,7 @@ async function createPreviewServices(device: FakeDevice): Promise<Services> {
 }
 
 addPageStyle(hasOption('insets'));
+if (hasOption('largeText')) simulateFontScale(2);
 globalThis.fakeDevice = new FakeDevice();
 const pendingServices = createPreviewServices(fakeDevice);
 

@@ -5,7 +5,7 @@ import type { StartOption } from '../startOptions';
 /** One screenshot. Each file in scenes/ exports an array named `scenes`. */
 export interface Scene {
   name: string;
-  /** A main scene is captured at every viewport; any other only at 390x844. */
+  /** A main scene is captured at every viewport and with large text; any other only at 390x844. */
   isMain?: boolean;
   startOptions?: StartOption[];
   /** Drives the app from its first screen to the state to capture. */

@@ -1,4 +1,4 @@
-/** `npm run screenshots -- DIRECTORY [PATTERN] [--phone-only]`: captures the scenes whose `AREA/NAME` matches. */
+/** `npm run screenshots`: captures the scenes whose `AREA/NAME` matches a pattern. */
 import { readdir } from 'node:fs/promises';
 import path from 'node:path';
 import { pathToFileURL } from 'node:url';
@@ -16,6 +16,22 @@ import type { Scene } from './Scene';
 const SCENE_DIRECTORY = path.join(__dirname, 'scenes');
 const ACTION_TIMEOUT_MS = 20_000;
 const ANIMATION_DURATION_MS = 600;
+const USAGE = 'Usage: npm run screenshots -- DIRECTORY [PATTERN] [--phone-only] [--large-text]';
+
+interface Display {
+  viewport: ViewportSize;
+  isLargeText: boolean;
+}
+
+function getDisplays({ isMain }: Scene, isPhoneOnly: boolean, isLargeText: boolean): Display[] {
+  if (!isMain || isPhoneOnly) return [{ viewport: VIEWPORTS.phone, isLargeText }];
+  const displays = Object.values(VIEWPORTS).map((viewport) => ({ viewport, isLargeText }));
+  return isLargeText ? displays : [...displays, { viewport: VIEWPORTS.phone, isLargeText: true }];
+}
+
+function getFileName({ name }: Scene, { viewport, isLargeText }: Display): string {
+  return `${name.replace('/', '-')}-${viewport.width}x${viewport.height}${isLargeText ? '-large-text' : ''}.png`;
+}
 
 /** Returns the scenes, each renamed to `AREA/NAME`. */
 async function loadScenes(): Promise<Scene[]> {
@@ -36,11 +52,11 @@ async function captureScene(
   browser: Browser,
   url: string,
   { startOptions = [], prepare }: Scene,
-  viewport: ViewportSize,
+  { viewport, isLargeText }: Display,
   imagePath: string,
 ): Promise<string[]> {
   const { page, errors } = await openPreviewPage(browser, url, {
-    startOptions: ['insets', ...startOptions],
+    startOptions: ['insets', ...startOptions, ...(isLargeText ? (['largeText'] as const) : [])],
     viewport,
     deviceScaleFactor: 2,
   });
@@ -55,10 +71,13 @@ async function captureScene(
 async function captureScenes(): Promise<void> {
   const { positionals, values } = parseArgs({
     allowPositionals: true,
-    options: { 'phone-only': { type: 'boolean' } },
+    options: {
+      'phone-only': { type: 'boolean', default: false },
+      'large-text': { type: 'boolean', default: false },
+    },
   });
   const [outputDirectory, pattern = ''] = positionals;
-  if (!outputDirectory) throw new Error('Usage: npm run screenshots -- DIRECTORY [PATTERN] [--phone-only]');
+  if (!outputDirectory) throw new Error(USAGE);
   const scenes = (await loadScenes()).filter(({ name }) => new RegExp(pattern).test(name));
   if (scenes.length === 0) throw new Error(`No scene matches "${pattern}"`);
 
@@ -66,12 +85,9 @@ async function captureScenes(): Promise<void> {
   const server = await startPreviewServer();
   try {
     for (const scene of scenes) {
-      for (const viewport of scene.isMain && !values['phone-only']
-        ? Object.values(VIEWPORTS)
-        : [VIEWPORTS.phone]) {
-        const fileName = `${scene.name.replace('/', '-')}-${viewport.width}x${viewport.height}.png`;
-        const imagePath = path.join(outputDirectory, fileName);
-        const errors = await captureScene(browser, server.url, scene, viewport, imagePath);
+      for (const display of getDisplays(scene, values['phone-only'], values['large-text'])) {
+        const imagePath = path.join(outputDirectory, getFileName(scene, display));
+        const errors = await captureScene(browser, server.url, scene, display, imagePath);
         console.log([errors.length > 0 ? `FAILED ${imagePath}` : imagePath, ...errors].join('\n  '));
         if (errors.length > 0) process.exitCode = 1;
       }
