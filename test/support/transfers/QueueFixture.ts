@@ -24,6 +24,13 @@ export const SERVER: ServerIdentity = {
   hostKeyFingerprint: 'SHA256:first',
 };
 
+const startedQueues: TransferQueue[] = [];
+
+// A transfer that a test leaves running would keep its progress timer alive for seconds.
+afterEach(() => {
+  for (const queue of startedQueues.splice(0)) queue.pause(queue.getTransfers().map(({ id }) => id));
+});
+
 /** One end of a transfer. Its methods take paths relative to `path`. */
 export class Side {
   intercept: Interceptor = (_call, proceed) => proceed();
@@ -158,6 +165,7 @@ export class QueueFixture {
       settings: this.settings,
       onChange: () => this.onChange?.(),
     });
+    startedQueues.push(this.queue);
   }
 
   private wrapFileSystem(fileSystem: FileSystem, side: Side) {
