@@ -9,6 +9,7 @@ import { connectTransport } from '../../support/servers/connectTransport';
 import { hashTree } from '../../support/servers/hashTree';
 import { registerCleanups } from '../../support/servers/registerCleanups';
 import { runQueuedTransfer } from '../../support/servers/runQueuedTransfer';
+import { startLinkProxy } from '../../support/servers/startLinkProxy';
 import { startOpenSshServer } from '../../support/servers/startOpenSshServer';
 import { SERVER_MATRIX } from './serverMatrix';
 
@@ -39,7 +40,9 @@ afterAll(() => rm(localDirectory, { recursive: true }));
 
 it.each(SERVERS)('uploads and downloads a directory on $name', async ({ start }) => {
   const server = track(await start());
-  const transport = track(await connectTransport(server));
+  // Transfers take extra channels only on a link with a delay.
+  const { port } = track(await startLinkProxy(server.port, { roundTripMs: 10 }));
+  const transport = track(await connectTransport(server, { profile: { port } }));
   const fileSystems = { transport, localFileSystem: createNodeLocalFileSystem(localDirectory) };
   const remoteDirectory = await transport.resolvePath('.');
   const downloadDirectory = await mkdtemp(path.join(localDirectory, 'download-'));

@@ -7,6 +7,7 @@ import { connectTransport } from '../../support/servers/connectTransport';
 import { openTestShell } from '../../support/servers/openTestShell';
 import { findProgram } from '../../support/servers/programs';
 import { registerCleanups } from '../../support/servers/registerCleanups';
+import { startLinkProxy } from '../../support/servers/startLinkProxy';
 import { type OpenSshOptions, startOpenSshServer } from '../../support/servers/startOpenSshServer';
 
 const track = registerCleanups(afterEach);
@@ -15,7 +16,9 @@ const expectedSize = CONTENT.length;
 
 async function connect(options: OpenSshOptions, timeouts = {}) {
   const server = track(await startOpenSshServer(options));
-  const transport = track(await connectTransport(server, { timeouts }));
+  // Transfers take extra channels only on a link with a delay.
+  const { port } = track(await startLinkProxy(server.port, { roundTripMs: 10 }));
+  const transport = track(await connectTransport(server, { profile: { port }, timeouts }));
   return { transport, filePath: path.join(server.homeDirectory, 'a') };
 }
 

@@ -10,6 +10,8 @@ import { openSftpChannel, type SftpChannel } from './SftpChannel';
 const MAX_STRIPE_COUNT = 9;
 /** What one channel downloads per round trip: ssh2 refills its 2 MiB window when half is used. */
 const BYTES_PER_STRIPE = 1024 * 1024;
+/** At this round trip one channel moves 200 MB/s, so a nearer server needs no stripe. */
+const ROUND_TRIP_MS_PER_STRIPE = 5;
 const MIN_STRIPED_BYTES = 128 * 1024;
 const STRIPE_IDLE_TIMEOUT_MS = 15_000;
 /** A server frees the session of a closed channel only after its process has exited. */
@@ -76,9 +78,15 @@ export class ChannelPool {
   getStripeSlots(byteCount: number, budgetLimit: number): StripeSlot[] {
     if (!this.connection.isOpenSsh || byteCount < MIN_STRIPED_BYTES) return [];
     // On a link that one channel cannot fill, many smaller files at once need stripes as well.
-    const count = Math.max(Math.floor(byteCount / BYTES_PER_STRIPE), budgetLimit > BYTES_PER_STRIPE ? 1 : 0);
+    const minCount = budgetLimit > BYTES_PER_STRIPE ? 1 : 0;
+    const roundTripMs = this.mainChannel?.minRoundTripMs ?? Infinity;
+    const count = Math.min(
+      Math.max(Math.floor(byteCount / BYTES_PER_STRIPE), minCount),
+      Math.floor(roundTripMs / ROUND_TRIP_MS_PER_STRIPE),
+      MAX_STRIPE_COUNT,
+    );
     if (count > 0) this.restartIdleTimer();
-    return Array.from({ length: Math.min(count, MAX_STRIPE_COUNT) }, () => {
+    return Array.from({ length: count }, () => {
       const index = this.nextStripeIndex;
       this.nextStripeIndex = (index + 1) % MAX_STRIPE_COUNT;
       return (this.stripeSlots[index] ??= this.openStripeSlot());

@@ -44,6 +44,8 @@ export class SftpChannel {
   readonly maxRequestSize: number;
   /** The file bytes that were requested or sent on this channel and are not answered yet. */
   bytesInFlight = 0;
+  /** The shortest time in which a request has succeeded. */
+  minRoundTripMs = Infinity;
   /** False once the channel is closed or is about to be. */
   isAvailable = true;
   private readonly sftp: SFTPWrapper;
@@ -61,7 +63,10 @@ export class SftpChannel {
   async request<T = void>(send: (sftp: SFTPWrapper, callback: RequestCallback<T>) => void): Promise<T> {
     this.retain();
     try {
-      return await this.connection.request<T>((callback) => send(this.sftp, callback));
+      const startTime = Date.now();
+      const result = await this.connection.request<T>((callback) => send(this.sftp, callback));
+      this.minRoundTripMs = Math.min(this.minRoundTripMs, Math.max(Date.now() - startTime, 0));
+      return result;
     } catch (error) {
       throw this.toRequestError(error as Ssh2Error);
     } finally {
