@@ -1,16 +1,17 @@
 import type { Terminal } from '@xterm/xterm';
 
 import { CTRL_C } from '../src/lib/terminal/encodeKey';
+import { isLoginPrompt, isSameShellPrompt } from '../src/lib/terminal/prompts';
 import { postToApp } from './bridge';
 
 /** A login counts as finished once its output has stopped for this long, with a prompt on the last line. */
 const LOGIN_IDLE_MS = 300;
-/** `> `, `quote> ` or a blank line continue a command; `>>> ` and `mysql> ` are not shells. */
-const SECONDARY_PROMPT = /^([\w ]*>+)?\s*$/;
 
 /** Types a command for the app, but only where a shell will read it as a complete command line. */
 export class CommandRunner {
   private lastUserInput: string | null = null;
+  /** The text before the cursor at the first input. */
+  private loginPrompt = '';
   private pendingCommand: string | null = null;
   private idleTimer?: number;
 
@@ -25,6 +26,7 @@ export class CommandRunner {
   }
 
   recordUserInput(data: string): void {
+    if (this.lastUserInput === null) this.loginPrompt = this.readPrompt();
     this.lastUserInput = data;
     // Typing during the login takes precedence: the command would be appended to it.
     if (this.pendingCommand !== null) postToApp({ type: 'commandDeclined', isShellUnused: true });
@@ -38,11 +40,22 @@ export class CommandRunner {
       return;
     }
     const isLineEmpty = this.lastUserInput === '\r' || this.lastUserInput === CTRL_C;
-    const { active: buffer } = this.terminal.buffer;
-    const prompt = buffer.getLine(buffer.baseY + buffer.cursorY)?.translateToString(true, 0, buffer.cursorX);
     // bash, zsh and fish turn bracketed paste on only while they wait for a command line.
-    const isAtPrompt = this.terminal.modes.bracketedPasteMode && !SECONDARY_PROMPT.test(prompt ?? '');
+    const isAtPrompt =
+      this.terminal.modes.bracketedPasteMode && isSameShellPrompt(this.readPrompt(), this.loginPrompt);
     this.typeOrDecline(command, isLineEmpty && isAtPrompt);
+  }
+
+  /** Returns the text before the cursor, from the start of its line even if that has wrapped. */
+  private readPrompt(): string {
+    const { active: buffer } = this.terminal.buffer;
+    let row = buffer.baseY + buffer.cursorY;
+    let prompt = buffer.getLine(row)?.translateToString(true, 0, buffer.cursorX) ?? '';
+    while (row > 0 && buffer.getLine(row)?.isWrapped) {
+      row -= 1;
+      prompt = `${buffer.getLine(row)?.translateToString() ?? ''}${prompt}`;
+    }
+    return prompt;
   }
 
   private waitForLogin(): void {
@@ -53,14 +66,14 @@ export class CommandRunner {
       const { type, cursorX } = this.terminal.buffer.active;
       if (pendingCommand === null || (type === 'normal' && cursorX === 0)) return;
       this.pendingCommand = null;
-      this.typeOrDecline(pendingCommand, true);
+      this.typeOrDecline(pendingCommand, isLoginPrompt(this.readPrompt()));
     }, LOGIN_IDLE_MS);
   }
 
   private typeOrDecline(command: string, isAtPrompt: boolean): void {
     if (isAtPrompt && this.terminal.buffer.active.type === 'normal') {
       this.terminal.input(`${command}\r`);
-      this.lastUserInput = '\r';
+      this.recordUserInput('\r');
     } else {
       postToApp({ type: 'commandDeclined', isShellUnused: this.lastUserInput === null });
     }

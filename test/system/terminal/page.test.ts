@@ -193,6 +193,49 @@ describe('output', () => {
   });
 });
 
+describe('a change of directory', () => {
+  async function printPrompt(prompt: string) {
+    shellListener.onData(Buffer.from(`\r\n\x1b[?2004h${prompt} `));
+    await terminal.waitUntil(async () =>
+      (await terminal.getScreenText()).replaceAll('\n', '').endsWith(prompt),
+    );
+  }
+
+  async function requestDirectory() {
+    terminal.controller.changeDirectory('/usr');
+    await terminal.waitUntil(
+      () =>
+        Buffer.concat(inputChunks).includes('cd') ||
+        terminal.events.some(({ type }) => type === 'commandDeclined'),
+    );
+  }
+
+  test('does not answer a question of the login', async () => {
+    await openPage();
+    await printPrompt('Current password:');
+    await requestDirectory();
+    expect(await readInput()).toBe('');
+  });
+
+  test('is typed at a prompt that has wrapped', async () => {
+    await openPage();
+    await printPrompt('deploy@srv:~$');
+    await terminal.typeLine('');
+    await printPrompt(`deploy@srv:${'/long'.repeat(12)}$`);
+    await requestDirectory();
+    expect(await readInput()).toBe("\rcd '/usr'\r");
+  });
+
+  test('is not typed into a program that has a line editor of its own', async () => {
+    await openPage();
+    await printPrompt('deploy@srv:~$');
+    await terminal.typeLine('psql');
+    await printPrompt('shop=#');
+    await requestDirectory();
+    expect(await readInput()).toBe('psql\r');
+  });
+});
+
 test('the page refuses to load or run anything else', async () => {
   await openPage();
   const results = await terminal.page.evaluate(`(async () => {
