@@ -36,6 +36,8 @@ export function TerminalHeader({
   }
 
   async function endTerminal(): Promise<void> {
+    // Android leaves the keyboard open if the focused WebView is just removed.
+    setFocus(false);
     const isConfirmed =
       !isRunning ||
       (await dialogs.getState().confirm({
