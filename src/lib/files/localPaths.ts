@@ -1,6 +1,6 @@
 import type { AuthorisedDirectory } from '../storage/records';
 import { DOCUMENTS_ROOT_ID } from './LocalFileSystem';
-import { splitPath } from './paths';
+import { isWithinPath, splitPath } from './paths';
 import { resolveTypedPath } from './resolveTypedPath';
 
 export type LocalRoot = Pick<AuthorisedDirectory, 'id' | 'displayName'>;
@@ -21,12 +21,14 @@ export function getLocalSegments(path: string, roots: LocalRoot[]): string[] {
 
 /** Resolves a typed local path. Its root is given by display name, and `~` is Documents. */
 export function resolveLocalPath(text: string, currentPath: string, roots: LocalRoot[]): string {
-  const isAbsolute = roots.some(({ displayName }) => text.startsWith(`${displayName}/`));
+  const isAbsolute = roots.some(({ displayName }) => `${text}/`.startsWith(`${displayName}/`));
   const [rootName, ...names] = splitPath(
     resolveTypedPath(text, isAbsolute ? '/' : currentPath, DOCUMENTS_PATH),
   );
   if (rootName === undefined) return '/';
-  const root = roots.find(({ id, displayName }) => rootName === id || rootName === displayName);
+  const namedRoots = roots.filter(({ id, displayName }) => rootName === id || rootName === displayName);
+  // Display names are not unique: an authorised directory is often called Documents too.
+  const root = namedRoots.find(({ id }) => isWithinPath(currentPath, `/${id}`)) ?? namedRoots[0];
   if (!root) throw new Error(`“${rootName}” is not an authorised folder`);
   return `/${[root.id, ...names].join('/')}`;
 }

@@ -44,7 +44,7 @@ export function FileViewerScreen({ route }: RootScreenProps<'FileViewer'>): Reac
   );
   const [workspace] = useState(() => workspaces.getState().getWorkspace(sessionId));
   const location = { workspace, side, path };
-  const { file, error, setFile, reloadFile } = useViewedFile(location);
+  const { file, error, setFile, reloadFile } = useViewedFile(location, session?.state === 'connected');
   const [isEditing, setIsEditing] = useState(false);
   const name = escapeControlCharacters(getBaseName(path));
   const exportLabel = side === 'local' ? 'Share' : 'Download';

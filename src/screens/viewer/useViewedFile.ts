@@ -21,10 +21,24 @@ interface ViewedFileState extends LoadResult {
   setFile: (file: ViewedFile) => void;
 }
 
-/** Loads a file. Neither `file` nor `error` is set while it loads. */
-export function useViewedFile({ workspace, side, path }: FileLocation): ViewedFileState {
+/** Loads a file, and retries when `isConnected` turns true. Neither `file` nor `error` is set while it loads. */
+export function useViewedFile(
+  { workspace, side, path }: FileLocation,
+  isConnected: boolean,
+): ViewedFileState {
   const [result, setResult] = useState<LoadResult>({});
   const [reloadCount, setReloadCount] = useState(0);
+  const [wasConnected, setWasConnected] = useState(isConnected);
+
+  function reloadFile(): void {
+    setResult({});
+    setReloadCount((count) => count + 1);
+  }
+
+  if (isConnected !== wasConnected) {
+    setWasConnected(isConnected);
+    if (isConnected && !result.file) reloadFile();
+  }
 
   useEffect(() => {
     const controller = new AbortController();
@@ -39,12 +53,5 @@ export function useViewedFile({ workspace, side, path }: FileLocation): ViewedFi
     return () => controller.abort();
   }, [path, reloadCount, side, workspace]);
 
-  return {
-    ...result,
-    setFile: (file) => setResult({ file }),
-    reloadFile(): void {
-      setResult({});
-      setReloadCount((count) => count + 1);
-    },
-  };
+  return { ...result, reloadFile, setFile: (file) => setResult({ file }) };
 }

@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { type ReactElement, useEffect } from 'react';
+import { Keyboard, StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
@@ -60,6 +60,9 @@ export function SelectionHeader({ pane }: { pane: PaneStore }): ReactElement {
   );
   const entries = getSelectedEntries({ rows, selectedPaths });
   const isAllSelected = rows.length > 0 && entries.length === rows.length;
+
+  // The keyboard of the filter field would cover the actions in the floating bar.
+  useEffect(() => Keyboard.dismiss(), []);
 
   return (
     <Header

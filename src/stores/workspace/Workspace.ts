@@ -61,11 +61,16 @@ export class Workspace {
     return getLocalSegments(path, getLocalRoots(this.context.directories.getState().directories)).join('/');
   }
 
-  /** Opens a typed path. For a file, it opens the parent directory and resolves with the file. */
-  async openTypedPath(side: Side, text: string): Promise<FileEntry | null> {
+  /**
+   * Opens a typed path. For a file, it opens the parent directory and resolves with the file. It opens
+   * nothing if `signal` aborts, or the user opens another directory, before the reply.
+   */
+  async openTypedPath(side: Side, text: string, signal?: AbortSignal): Promise<FileEntry | null> {
     const pane = this.panes[side];
+    const initialPath = pane.getState().path;
     const path = await this.resolvePath(side, text);
     const entry = splitPath(path).length === 0 ? null : await this.getFileSystem(side).stat(path);
+    if (signal?.aborted || (initialPath !== null && pane.getState().path !== initialPath)) return null;
     const file = entry && !canEnterEntry(entry) ? entry : null;
     pane.getState().openDirectory(file ? getParentPath(path) : path);
     return file;
@@ -79,6 +84,7 @@ export class Workspace {
   async renameEntry(side: Side, entry: FileEntry, name: string): Promise<void> {
     if (name === entry.name) return;
     await this.getFileSystem(side).rename(entry.path, joinPath(getParentPath(entry.path), name));
+    this.panes[side].getState().forgetListings(entry.path);
     this.reportNewName(side, `Renamed to “${name}”`, name);
   }
 

@@ -152,6 +152,7 @@ export async function deleteEntries(context: DeletionContext, entries: FileEntry
     }
   }
   pane.setState({ deletion: null });
+  for (const { path } of directories) pane.getState().forgetListings(path);
   pane.getState().discardEntries(run.removedPaths);
   await pane.getState().refresh();
 }

@@ -36,6 +36,8 @@ export interface PaneState extends LoadState {
   invalidateDirectory(directoryPath: string): void;
   /** Removes deleted entries from the rows without waiting for a new listing. */
   discardEntries(paths: ReadonlySet<string>): void;
+  /** Forgets the listings at and below `directoryPath`, since another directory may take its name. */
+  forgetListings(directoryPath: string): void;
   /** Forgets the path and every listing. */
   reset(): void;
   /** Derives the rows again after a change of the sort order or of Show hidden. */
@@ -150,6 +152,8 @@ export function createPaneStore(settings: SettingsStore, source: PaneSource): Pa
       },
 
       discardEntries: (paths) => loader?.discardEntries(paths),
+
+      forgetListings: (directoryPath) => cache.removeListings(directoryPath),
 
       reset(): void {
         loader?.stop();

@@ -93,6 +93,18 @@ it('shows an image', async () => {
   expect(image.props.source).toEqual([{ uri: 'data:image/png;base64,AQID' }]);
 });
 
+it('loads a file that was opened while disconnected on Reconnect', async () => {
+  const { server } = await renderWorkspace({ 'app.conf': 'content' });
+  act(() => server.dropConnections());
+  await pressElement('app.conf');
+  await pressElement('Open');
+  await findElement('Cannot open this file');
+
+  await pressElement('Reconnect');
+
+  expect(await findElement('content')).toBeOnTheScreen();
+});
+
 it('reports a file that is gone, and can try again', async () => {
   const { tree } = await renderWorkspace({ 'app.conf': '' });
   await pressElement('app.conf');

@@ -18,6 +18,13 @@ async function connectWorkspace(defaultRemotePath?: string) {
   return { ...fixture, profile, tree };
 }
 
+/** Caches the listing of `path`, and returns to the home directory. */
+async function visitDirectory(pane, path: string) {
+  pane.getState().openDirectory(path);
+  await waitForState(pane, ({ entries }) => entries);
+  pane.getState().openDirectory(HOME);
+}
+
 it.each([
   [undefined, HOME],
   ['~/logs', `${HOME}/logs`],
@@ -35,7 +42,24 @@ it('forgets the listings of a server when the profile points at another', async 
   expect(pane.getState().entries).toBeNull();
 });
 
+it('forgets the listing of a renamed directory, whose name another may take', async () => {
+  const { pane, workspace } = await connectWorkspace();
+  const directory = pane.getState().rows.find(({ name }) => name === 'logs');
+  await visitDirectory(pane, `${HOME}/logs`);
+  await workspace.renameEntry('remote', directory, 'archive');
+  pane.getState().openDirectory(`${HOME}/logs`);
+  expect(pane.getState().entries).toBeNull();
+});
+
 describe('deletion', () => {
+  it('forgets the listings of a deleted tree', async () => {
+    const { answerDialog, deleteEntries, pane } = await connectWorkspace();
+    await visitDirectory(pane, `${HOME}/logs/old`);
+    await Promise.all([deleteEntries('logs'), answerDialog().then(() => answerDialog())]);
+    pane.getState().openDirectory(`${HOME}/logs/old`);
+    expect(pane.getState().entries).toBeNull();
+  });
+
   it('counts the contents of every selected directory, but not through a link', async () => {
     const { answerDialog, deleteEntries, tree } = await connectWorkspace();
     const deletion = deleteEntries('logs', 'empty', 'link', 'notes.txt');

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import { memo, type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -32,11 +32,26 @@ function getSubtitle({ kind, linkTarget, targetKind, modifiedAt }: FileEntry): s
   return targetKind === undefined ? `Broken link ${target}` : target;
 }
 
+/**
+ * A refresh can recycle a row while its native menu is open, and the menu would then act on the new entry.
+ * Returns a key for the menu that changes when a row that was pressed is given another `path`.
+ */
+function useMenuKey(path: string): { menuKey: number; onPressIn: () => void } {
+  const [menuKey, setMenuKey] = useState(0);
+  const [pressedPath, setPressedPath] = useState<string | null>(null);
+  if (pressedPath !== null && pressedPath !== path) {
+    setPressedPath(null);
+    setMenuKey(menuKey + 1);
+  }
+  return { menuKey, onPressIn: () => setPressedPath(path) };
+}
+
 export const FileRow = memo(function FileRow({ controller, entry }: FileRowProps): ReactElement {
   const { pane, side } = controller;
   // Undefined outside selection mode.
   const isSelected = useStore(pane, (state) => state.selectedPaths?.has(entry.path));
   const isStacked = useIsLargeText();
+  const { menuKey, onPressIn } = useMenuKey(entry.path);
   const { category, description } = getFileType(entry);
   const name = escapeControlCharacters(entry.name);
   const subtitle = getSubtitle(entry);
@@ -92,7 +107,7 @@ export const FileRow = memo(function FileRow({ controller, entry }: FileRowProps
   const sections = getEntryMenu(controller, entry);
   const items = sections.flat();
   return (
-    <Menu trigger="longPress" title={name} sections={sections}>
+    <Menu key={menuKey} trigger="longPress" title={name} sections={sections}>
       {(triggerProps) => (
         <ListRow
           {...rowProps}
@@ -101,6 +116,7 @@ export const FileRow = memo(function FileRow({ controller, entry }: FileRowProps
           onAccessibilityAction={({ nativeEvent }) =>
             items.find(({ label }) => label === nativeEvent.actionName)?.onSelect()
           }
+          onPressIn={onPressIn}
           onPress={() => controller.openEntry(entry)}
         />
       )}

@@ -105,7 +105,7 @@ export function DetailsSheet({ controller, entry: openedEntry, onClose }: Detail
         />
         {entry.linkTarget !== undefined && <DetailRow label="Target" value={entry.linkTarget} isValueMono />}
         {kind === 'dir' ? (
-          <DirectorySizeRow controller={controller} entry={entry} />
+          <DirectorySizeRow controller={controller} entry={openedEntry} />
         ) : (
           <DetailRow label="Size" value={formatCount(size, 'byte')} />
         )}

@@ -24,6 +24,7 @@ async function describeContents(
 
 interface DirectorySizeRowProps {
   controller: PaneController;
+  /** A new object restarts the calculation. */
   entry: FileEntry;
 }
 

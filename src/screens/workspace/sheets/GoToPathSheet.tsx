@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { TextPromptSheet } from '@/components/ui/TextPromptSheet';
 import { joinPath } from '@/lib/files/paths';
@@ -18,10 +18,16 @@ interface GoToPathSheetProps {
 export function GoToPathSheet({ controller, onClose }: GoToPathSheetProps): ReactElement {
   const { pane, side, workspace } = controller;
   const { path } = pane.getState();
+  const [abortController] = useState(() => new AbortController());
 
   async function openPath(text: string): Promise<void> {
-    const file = await workspace.openTypedPath(side, text);
+    const file = await workspace.openTypedPath(side, text, abortController.signal);
     if (file) controller.showSheet({ type: 'details', entry: file });
+  }
+
+  function closeSheet(): void {
+    abortController.abort();
+    onClose();
   }
 
   return (
@@ -32,7 +38,7 @@ export function GoToPathSheet({ controller, onClose }: GoToPathSheetProps): Reac
       initialText={path === null ? '' : joinPath(workspace.formatPath(side, path), '')}
       submitLabel="Go"
       onSubmit={openPath}
-      onClose={onClose}
+      onClose={closeSheet}
     />
   );
 }
