@@ -44,6 +44,8 @@ export function TabNavigator(): ReactElement {
         tabBarInactiveTintColor: colors.textTertiary,
         tabBarStyle: [styles.bar, { height: barHeight + bottomInset }],
         tabBarLabelStyle: styles.label,
+        // The bar has a fixed height. This is already the default on iOS, which enlarges a held tab instead.
+        tabBarAllowFontScaling: false,
         tabBarBadgeStyle: styles.badge,
       }}
     >

@@ -30,7 +30,7 @@ export interface Dialog extends DialogRequest {
 export interface DialogState {
   /** Only the first is on screen. */
   queue: Dialog[];
-  /** Resolves with the chosen value, or null on cancel. */
+  /** Resolves with the chosen value, or null on cancel and for a repeat of a queued dialog, as from a double tap. */
   choose<Value extends string>(request: DialogRequest<Value>): Promise<Value | null>;
   confirm(request: ConfirmRequest): Promise<boolean>;
   /** Shows the cause and the detail line of `error`. */
@@ -46,6 +46,8 @@ export function createDialogStore(): DialogStore {
     queue: [],
 
     choose<Value extends string>(request: DialogRequest<Value>): Promise<Value | null> {
+      if (get().queue.some(({ title, message }) => title === request.title && message === request.message))
+        return Promise.resolve(null);
       const id = nextId++;
       return new Promise((resolve) => {
         const respond = (value: string | null): void => {

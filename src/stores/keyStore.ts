@@ -2,8 +2,9 @@ import { v4 as createUuid } from 'uuid';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { KeyMaterial } from '@/lib/keys/KeyOperations';
+import { linkKey } from '@/lib/profiles/linkKey';
 import type { SecretStore } from '@/lib/storage/KeyValueStore';
-import type { AuthMethod, SshKey } from '@/lib/storage/records';
+import type { ProfileDraft, SshKey } from '@/lib/storage/records';
 import { keyTable } from '@/lib/storage/tables';
 
 import type { ProfileStore } from './profileStore';
@@ -21,10 +22,6 @@ export interface KeyState {
 
 export type KeyStore = StoreApi<KeyState>;
 
-export function getKeyAuthMethod(key: SshKey): AuthMethod {
-  return key.hasPassphrase ? 'keyPassphrase' : 'key';
-}
-
 export function createKeyStore(
   storage: StorageStore,
   secretStore: SecretStore,
@@ -36,6 +33,14 @@ export function createKeyStore(
     function commitKeys(keys: SshKey[]): Promise<boolean> {
       set({ keys });
       return table.save(keys);
+    }
+
+    function updateProfiles(
+      keyId: string,
+      update: (profile: ProfileDraft) => ProfileDraft,
+    ): Promise<boolean> {
+      const { profiles: allProfiles, saveProfiles } = profiles.getState();
+      return saveProfiles(allProfiles.filter((profile) => profile.keyId === keyId).map(update));
     }
 
     return {
@@ -55,6 +60,8 @@ export function createKeyStore(
         }
         const key: SshKey = { ...publicParts, id, label, createdAt };
         await commitKeys([...get().keys.filter((other) => other.id !== id), key]);
+        // The new copy may have gained or lost a passphrase.
+        if (existingKey) await updateProfiles(id, (profile) => linkKey(profile, key));
         return key;
       },
 
@@ -65,12 +72,12 @@ export function createKeyStore(
       async deleteKey(keyId: string): Promise<void> {
         const neededKey = get().keys.find(({ id }) => id === keyId)?.label;
         await secretStore.deleteSecret(keyId);
-        const { profiles: allProfiles, saveProfiles } = profiles.getState();
-        await saveProfiles(
-          allProfiles
-            .filter((profile) => profile.keyId === keyId)
-            .map((profile) => ({ ...profile, authMethod: 'password', keyId: undefined, neededKey })),
-        );
+        await updateProfiles(keyId, (profile) => ({
+          ...profile,
+          authMethod: 'password',
+          keyId: undefined,
+          neededKey,
+        }));
         await commitKeys(get().keys.filter(({ id }) => id !== keyId));
       },
     };

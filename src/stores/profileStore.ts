@@ -71,7 +71,10 @@ export function createProfileStore(storage: StorageStore, secretStore: SecretSto
       },
 
       async deleteProfile(profileId: string): Promise<void> {
-        await get().forgetPassword(profileId);
+        await secretStore.deleteSecret(profileId).catch((error: unknown) => {
+          // The deletion is tried regardless, because the write of `hasSavedPassword` may have failed.
+          if (get().getProfile(profileId)?.hasSavedPassword) throw error;
+        });
         await commitProfiles(get().profiles.filter(({ id }) => id !== profileId));
       },
 

@@ -1,6 +1,7 @@
 import type { IconName } from '@/constants/icons';
 import type { ColorName } from '@/constants/theme';
 import type { ConnError, ConnErrorCode } from '@/lib/errors';
+import { ProfileError } from '@/lib/profiles/ProfileError';
 import type { ConnectionState } from '@/stores/sessions/sessionStore';
 
 export const CONNECTION_STATE_LABELS: Record<ConnectionState, { label: string; color: ColorName }> = {
@@ -36,7 +37,9 @@ const ERROR_PRESENTATIONS: Record<ConnErrorCode, ErrorPresentation> = {
 };
 
 /** Returns the icon of `error` and what the user can do about it. */
-export function getErrorPresentation({ code, message }: ConnError): ErrorPresentation {
+export function getErrorPresentation(error: ConnError): ErrorPresentation {
+  const { code, message } = error;
+  if (error instanceof ProfileError) return { ...ERROR_PRESENTATIONS[code], advice: error.advice };
   if (code === 'AUTH_FAILED' && message.endsWith('(publickey)')) {
     return {
       icon: 'keyRejected',

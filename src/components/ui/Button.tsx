@@ -7,6 +7,8 @@ import {
   colors,
   DISABLED_OPACITY,
   getTintedFill,
+  MAX_CHROME_FONT_SCALE,
+  MAX_FONT_SCALE,
   PRESSED_OPACITY,
   radii,
   spacing,
@@ -79,6 +81,7 @@ export function Button({
         color={content}
         align="center"
         numberOfLines={2}
+        maxFontSizeMultiplier={isSmall ? MAX_CHROME_FONT_SCALE : MAX_FONT_SCALE}
         style={styles.label}
       >
         {label}

@@ -14,7 +14,10 @@ export interface Option<Value> {
 interface OptionSheetProps<Value> {
   title: string;
   message?: string;
+  /** Shown before the options. */
+  header?: ReactNode;
   options: Option<Value>[];
+  footer?: string;
   selectedValue: Value | undefined;
   /** The sheet closes after this call. */
   onSelect: (value: Value) => void;
@@ -27,7 +30,9 @@ interface OptionSheetProps<Value> {
 export function OptionSheet<Value extends string | number>({
   title,
   message,
+  header,
   options,
+  footer,
   selectedValue,
   onSelect,
   onClose,
@@ -41,8 +46,9 @@ export function OptionSheet<Value extends string | number>({
   return (
     <Sheet accessibilityLabel={title} onClose={onClose}>
       <Hero title={title} message={message} />
+      {header}
       {options.length > 0 && (
-        <FormGroup>
+        <FormGroup footer={footer}>
           {options.map(({ value, label, description }) => (
             <FormRow
               key={value}

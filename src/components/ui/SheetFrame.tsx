@@ -71,6 +71,14 @@ export function SheetFrame({
     return () => subscription.remove();
   }, [isTop]);
 
+  function pressScrim(): void {
+    // The second half of a double tap on whatever opened the sheet lands here.
+    if (openFraction.get() < 1) return;
+    // React Native's `Keyboard.dismiss` has no effect on the keyboard of the terminal's WebView.
+    if (KeyboardController.isVisible()) void KeyboardController.dismiss();
+    else onClose();
+  }
+
   const dragGesture = Gesture.Pan()
     .onUpdate(({ translationY }) => dragOffset.set(Math.max(0, translationY)))
     .onEnd(({ translationY, velocityY }, isCompleted) => {
@@ -99,13 +107,7 @@ export function SheetFrame({
       style={[styles.overlay, margins, isClosing && styles.closing]}
     >
       <Animated.View style={[styles.scrim, scrimStyle]}>
-        <Pressable
-          role="button"
-          aria-label="Dismiss"
-          // React Native's `Keyboard.dismiss` has no effect on the keyboard of the terminal's WebView.
-          onPress={() => (KeyboardController.isVisible() ? KeyboardController.dismiss() : onClose())}
-          style={styles.fill}
-        />
+        <Pressable role="button" aria-label="Dismiss" onPress={pressScrim} style={styles.fill} />
       </Animated.View>
       <Animated.View
         role="dialog"

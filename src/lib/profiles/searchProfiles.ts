@@ -1,18 +1,17 @@
 import type { ConnectionProfile, ProfileDraft } from '../storage/records';
+import { foldText, sortNaturally } from '../text/naturalOrder';
 
 const RECENT_PROFILE_COUNT = 5;
 
-const nameCollator = new Intl.Collator('en', { numeric: true, sensitivity: 'base' });
-
 export function sortProfilesByName<Profile extends ProfileDraft>(profiles: Profile[]): Profile[] {
-  return [...profiles].sort((first, second) => nameCollator.compare(first.name, second.name));
+  return sortNaturally(profiles, ({ name }) => name);
 }
 
-/** Returns the profiles whose name, user or host contain every word of `query`, in any case. */
+/** Returns the profiles whose name, user or host contain every word of `query`, ignoring case and accents. */
 export function searchProfiles<Profile extends ProfileDraft>(profiles: Profile[], query: string): Profile[] {
-  const words = query.toLowerCase().split(/\s+/);
+  const words = foldText(query).split(/\s+/);
   return profiles.filter(({ name, username, host }) => {
-    const searchedText = `${name} ${username}@${host}`.toLowerCase();
+    const searchedText = foldText(`${name} ${username}@${host}`);
     return words.every((word) => searchedText.includes(word));
   });
 }

@@ -4,6 +4,7 @@ import { isSameYear } from 'date-fns/isSameYear';
 
 const BYTE_UNITS = ['B', 'KB', 'MB', 'GB', 'TB', 'PB'];
 const MINUTE_MS = 60_000;
+const MAX_LISTED_NAME_COUNT = 10;
 
 const integerFormat = new Intl.NumberFormat('en-US');
 
@@ -15,6 +16,13 @@ export function formatInteger(value: number): string {
 /** Returns "1 item" or "1,204 items". `noun` must have a regular plural. */
 export function formatCount(count: number, noun: string): string {
   return `${formatInteger(count)} ${noun}${count === 1 ? '' : 's'}`;
+}
+
+/** Returns "api, db" or, past ten names, "api, db, … and 12 more". */
+export function formatNames(names: string[]): string {
+  const listedNames = names.slice(0, MAX_LISTED_NAME_COUNT).join(', ');
+  const otherCount = names.length - MAX_LISTED_NAME_COUNT;
+  return otherCount > 0 ? `${listedNames} and ${formatInteger(otherCount)} more` : listedNames;
 }
 
 /** Returns a size in decimal units, as the system file managers show it: "68 B", "2.1 KB", "1.84 GB". */

@@ -23,3 +23,11 @@ export function getFoldedKey(foldedText: string): string {
 export function getNaturalKey(text: string): string {
   return getFoldedKey(foldText(text));
 }
+
+/** Returns a copy of `items` in the natural order of `getText`. */
+export function sortNaturally<Item>(items: Item[], getText: (item: Item) => string): Item[] {
+  return items
+    .map((item) => ({ item, key: getNaturalKey(getText(item)) }))
+    .sort((first, second) => Number(first.key > second.key) - Number(first.key < second.key))
+    .map(({ item }) => item);
+}

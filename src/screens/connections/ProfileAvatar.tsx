@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
 import { type ColorName, colors, getTintedFill, radii } from '@/constants/theme';
+import { useAppStore } from '@/hooks/useApp';
 
 /** Red is left out: it means only danger. */
 const AVATAR_COLORS: ColorName[] = ['teal', 'success', 'warning', 'remote', 'accent', 'pink'];
@@ -30,8 +31,10 @@ interface ProfileAvatarProps {
   backdrop: ColorName;
 }
 
+/** The initials of a profile, in grey while the device is offline. */
 export function ProfileAvatar({ name, isConnected, backdrop }: ProfileAvatarProps): ReactElement {
-  const color = getAvatarColor(name);
+  const isOnline = useAppStore('network', (state) => state.isOnline);
+  const color = isOnline ? getAvatarColor(name) : 'textSecondary';
   return (
     <View aria-hidden style={[styles.tile, { backgroundColor: getTintedFill(color) }]}>
       <Text variant="label" color={color} allowFontScaling={false}>

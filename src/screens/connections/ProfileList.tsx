@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import { type ReactElement, useDeferredValue, useMemo, useState } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, useDeferredValue, useEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
@@ -27,6 +27,9 @@ export function ProfileList({ profiles, unsavedProfiles }: ProfileListProps): Re
   const recentProfiles = useMemo(() => listRecentProfiles(profiles), [profiles]);
   const matches = useMemo(() => searchProfiles(sortedProfiles, query), [sortedProfiles, query]);
   const isSearching = query !== '';
+  const listRef = useRef<FlashListRef<ConnectionProfile>>(null);
+
+  useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [query]);
 
   const listHeader = (
     <View style={styles.listHeader}>
@@ -69,6 +72,7 @@ export function ProfileList({ profiles, unsavedProfiles }: ProfileListProps): Re
         </EmptyState>
       ) : (
         <FlashList
+          ref={listRef}
           data={matches}
           keyExtractor={({ id }) => id}
           renderItem={({ item }) => <ProfileRow profile={item} />}

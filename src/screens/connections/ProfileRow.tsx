@@ -32,7 +32,6 @@ export const ProfileRow = memo(function ProfileRow({ profile }: { profile: Profi
       {({ onLongPress }) => (
         <ListRow
           accessibilityLabel={[name, route, ...status].filter(Boolean).join(', ')}
-          isDimmed={!isOnline}
           onPress={openWorkspace}
           onLongPress={onLongPress}
           leading={<ProfileAvatar name={name} isConnected={isConnected} backdrop="background" />}
@@ -44,7 +43,7 @@ export const ProfileRow = memo(function ProfileRow({ profile }: { profile: Profi
             )
           }
         >
-          <Text variant="bodyMedium" numberOfLines={1}>
+          <Text variant="bodyMedium" color={isOnline ? 'textPrimary' : 'textSecondary'} numberOfLines={1}>
             {name}
           </Text>
           <Text variant="monoSmall" color="textTertiary" numberOfLines={1} ellipsizeMode="middle">

@@ -4,14 +4,7 @@ import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { Menu } from '@/components/ui/Menu';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Text } from '@/components/ui/Text';
-import {
-  colors,
-  DISABLED_OPACITY,
-  LONG_PRESS_DELAY_MS,
-  PRESSED_OPACITY,
-  radii,
-  spacing,
-} from '@/constants/theme';
+import { colors, LONG_PRESS_DELAY_MS, PRESSED_OPACITY, radii, spacing } from '@/constants/theme';
 import { useAppStore } from '@/hooks/useApp';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 import type { ConnectionProfile } from '@/lib/storage/records';
@@ -35,16 +28,11 @@ function RecentCard({ profile }: { profile: ConnectionProfile }): ReactElement {
           onPress={openWorkspace}
           onLongPress={onLongPress}
           delayLongPress={LONG_PRESS_DELAY_MS}
-          style={({ pressed }) => [
-            styles.card,
-            isLargeText && styles.wideCard,
-            pressed && styles.pressed,
-            !isOnline && styles.disabled,
-          ]}
+          style={({ pressed }) => [styles.card, isLargeText && styles.wideCard, pressed && styles.pressed]}
         >
           <ProfileAvatar name={profile.name} isConnected={isConnected} backdrop="surface" />
           <View style={styles.texts}>
-            <Text variant="label" numberOfLines={1}>
+            <Text variant="label" color={isOnline ? 'textPrimary' : 'textSecondary'} numberOfLines={1}>
               {profile.name}
             </Text>
             <Text variant="metadata" color="textTertiary" numberOfLines={1}>
@@ -85,5 +73,4 @@ const styles = StyleSheet.create({
   wideCard: { width: 200 },
   texts: { alignSelf: 'stretch' },
   pressed: { opacity: PRESSED_OPACITY },
-  disabled: { opacity: DISABLED_OPACITY },
 });

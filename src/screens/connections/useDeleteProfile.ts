@@ -1,22 +1,26 @@
 import { useStores } from '@/hooks/useApp';
 import type { ProfileDraft } from '@/lib/storage/records';
+import { formatNames } from '@/lib/text/format';
 
 /** Returns a function that confirms, deletes a profile, and resolves with whether it was deleted. */
 export function useDeleteProfile(): (profile: ProfileDraft) => Promise<boolean> {
-  const { dialogs, profiles, toasts } = useStores();
+  const { dialogs, profiles, sessions, toasts } = useStores();
 
   return async ({ id, name }) => {
     const dependentNames = profiles
       .getState()
       .profiles.filter(({ jumpProfileId }) => jumpProfileId === id)
       .map((dependent) => dependent.name);
-    const jumpWarning =
-      dependentNames.length > 0
-        ? `\n\nIt is the jump host of ${dependentNames.join(', ')}, which will need another.`
-        : '';
+    const paragraphs = [
+      'The connection and its saved password are removed from this device.',
+      sessions.getState().sessions[id]?.state === 'connected' &&
+        'It is connected now. Its terminal and running transfers will stop.',
+      dependentNames.length > 0 &&
+        `It is the jump host of ${formatNames(dependentNames)}, which will need another.`,
+    ];
     const isConfirmed = await dialogs.getState().confirm({
-      title: `Delete ${name}?`,
-      message: `The connection and its saved password are removed from this device.${jumpWarning}`,
+      title: `Delete “${name}”?`,
+      message: paragraphs.filter(Boolean).join('\n\n'),
       confirmLabel: 'Delete',
       isDestructive: true,
     });

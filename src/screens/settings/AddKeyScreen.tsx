@@ -6,10 +6,10 @@ import { BackButton, Header } from '@/components/ui/Header';
 import { Hero } from '@/components/ui/Hero';
 import { Screen, ScreenScrollView } from '@/components/ui/Screen';
 import { type Segment, SegmentedControl } from '@/components/ui/SegmentedControl';
+import { describeKey } from '@/lib/keys/describeKey';
 import type { SshKey } from '@/lib/storage/records';
 import type { RootScreenProps } from '@/navigation/routes';
 
-import { describeKey } from './keys/describeKey';
 import { GenerateKeyForm } from './keys/GenerateKeyForm';
 import { ImportKeyForm } from './keys/ImportKeyForm';
 import { PublicKeyCard } from './keys/PublicKeyCard';

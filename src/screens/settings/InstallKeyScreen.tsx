@@ -11,13 +11,14 @@ import { Hero } from '@/components/ui/Hero';
 import { Screen, ScreenScrollView } from '@/components/ui/Screen';
 import { spacing } from '@/constants/theme';
 import { useAppStore, useStores } from '@/hooks/useApp';
+import { describeKey } from '@/lib/keys/describeKey';
+import { linkKey } from '@/lib/profiles/linkKey';
 import { formatEndpoint } from '@/lib/ssh/SshTransport';
 import type { ConnectionProfile, SshKey } from '@/lib/storage/records';
 import type { RootScreenProps } from '@/navigation/routes';
 
-import { describeKey } from './keys/describeKey';
 import { InstallationProgress } from './keys/InstallationProgress';
-import { linkKey, useKeyInstallation } from './keys/useKeyInstallation';
+import { useKeyInstallation } from './keys/useKeyInstallation';
 
 interface KeyChoiceProps {
   profile: ConnectionProfile;
@@ -45,7 +46,7 @@ function KeyChoice({ profile, selectedKey, onSelect, onInstall }: KeyChoiceProps
         message={`Adds a public key to ~/.ssh/authorized_keys of ${formatEndpoint(profile)}. The keys already there are kept.`}
       />
       {keys.length === 0 ? (
-        <Button label="Add a key first" onPress={openAddKey} />
+        <Button label="Add key" onPress={openAddKey} />
       ) : (
         <>
           <FormGroup title="Key">

@@ -9,27 +9,21 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Screen, ScreenScrollView } from '@/components/ui/Screen';
 import { TextPromptSheet } from '@/components/ui/TextPromptSheet';
 import { useAppStore, useStores } from '@/hooks/useApp';
+import { describeKey } from '@/lib/keys/describeKey';
+import { keyLabelSchema } from '@/lib/keys/keyLabelSchema';
 import type { SshKey } from '@/lib/storage/records';
-import { formatDate } from '@/lib/text/format';
+import { formatDate, formatNames } from '@/lib/text/format';
 import type { RootScreenProps } from '@/navigation/routes';
 
-import { describeKey } from './keys/describeKey';
-import { keyLabelSchema } from './keys/keyLabel';
 import { PublicKeyCard } from './keys/PublicKeyCard';
-
-const MAX_LISTED_NAME_COUNT = 10;
-
-function listNames(names: string[]): string {
-  const listedNames = names.slice(0, MAX_LISTED_NAME_COUNT).join(', ');
-  const otherCount = names.length - MAX_LISTED_NAME_COUNT;
-  return otherCount > 0 ? `${listedNames} and ${otherCount} more` : listedNames;
-}
 
 function KeyDetails({ sshKey, onDeleted }: { sshKey: SshKey; onDeleted: () => void }): ReactElement {
   const { keys, dialogs, toasts } = useStores();
   const profiles = useAppStore('profiles', (state) => state.profiles);
   const [isRenaming, setIsRenaming] = useState(false);
-  const profileNames = listNames(profiles.filter(({ keyId }) => keyId === sshKey.id).map(({ name }) => name));
+  const profileNames = formatNames(
+    profiles.filter(({ keyId }) => keyId === sshKey.id).map(({ name }) => name),
+  );
 
   async function deleteKey(): Promise<void> {
     const usageWarning = profileNames && `${profileNames} will need another key or a password. `;

@@ -12,11 +12,10 @@ import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { useAppStore } from '@/hooks/useApp';
 import { useBottomInset } from '@/hooks/useBottomInset';
+import { describeKey } from '@/lib/keys/describeKey';
 import type { SshKey } from '@/lib/storage/records';
 import { formatCount } from '@/lib/text/format';
 import type { RootScreenProps } from '@/navigation/routes';
-
-import { describeKey } from './keys/describeKey';
 
 function KeyRow({ sshKey, onPress }: { sshKey: SshKey; onPress: () => void }): ReactElement {
   const profileCount = useAppStore(

@@ -22,6 +22,7 @@ import { formatHostKeyType } from '@/lib/ssh/hostKeyPolicy';
 import { formatAddress } from '@/lib/ssh/SshTransport';
 import type { KnownHost } from '@/lib/storage/records';
 import { formatDate } from '@/lib/text/format';
+import { sortNaturally } from '@/lib/text/naturalOrder';
 import type { RootScreenProps } from '@/navigation/routes';
 
 const MIN_SEARCHABLE_COUNT = 8;
@@ -32,13 +33,10 @@ function describeKnownHost({ keyType, addedAt }: KnownHost): string {
 
 function filterKnownHosts(knownHosts: KnownHost[], query: string): KnownHost[] {
   const lowerCaseQuery = query.trim().toLowerCase();
-  return knownHosts
-    .filter((knownHost) =>
-      `${formatAddress(knownHost)} ${knownHost.fingerprintSha256}`.toLowerCase().includes(lowerCaseQuery),
-    )
-    .sort((first, second) =>
-      first.host === second.host ? first.port - second.port : first.host < second.host ? -1 : 1,
-    );
+  const matches = knownHosts.filter((knownHost) =>
+    `${formatAddress(knownHost)} ${knownHost.fingerprintSha256}`.toLowerCase().includes(lowerCaseQuery),
+  );
+  return sortNaturally(matches, formatAddress);
 }
 
 function KnownHostRow({ knownHost, onPress }: { knownHost: KnownHost; onPress: () => void }): ReactElement {
@@ -124,8 +122,10 @@ export function KnownHostsScreen({ navigation }: RootScreenProps<'KnownHosts'>):
           icon="search"
           iconColor="textSecondary"
           title="No matches"
-          message="Try part of a host name or fingerprint."
-        />
+          message={`No host or fingerprint contains “${query.trim()}”.`}
+        >
+          <Button label="Show all known hosts" variant="secondary" onPress={() => setQuery('')} />
+        </EmptyState>
       )}
       {knownHosts.length === 0 && query === '' && (
         <EmptyState

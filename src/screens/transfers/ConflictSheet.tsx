@@ -94,9 +94,10 @@ export function ConflictSheet(): ReactElement | null {
   const question = useAppStore('transfers', (state) => state.question);
   const { pause } = useStores().transfers.getState();
   if (!question) return null;
+  // Each question slides in anew. In the same position, a double tap on Overwrite would answer the next too.
   return (
-    <Sheet accessibilityLabel="Name conflict" onClose={() => pause(question.transferId)}>
-      <ConflictForm key={question.id} question={question} />
+    <Sheet key={question.id} accessibilityLabel="Name conflict" onClose={() => pause(question.transferId)}>
+      <ConflictForm question={question} />
     </Sheet>
   );
 }

@@ -1,5 +1,6 @@
 import { CancelledError, ConnError } from '@/lib/errors';
 import { KeyError } from '@/lib/keys/KeyOperations';
+import { ProfileError } from '@/lib/profiles/ProfileError';
 import { type Credential, type CredentialRequest, formatAddress } from '@/lib/ssh/SshTransport';
 import type { ProfileDraft, SshKey } from '@/lib/storage/records';
 import { formatAccount, readSavedPassword } from '@/lib/storage/savedPasswords';
@@ -21,7 +22,7 @@ export class CredentialProvider {
   async getCredential(hop: ProfileDraft, request: CredentialRequest): Promise<Credential> {
     if (hop.keyId !== undefined && !request.isAdditionalFactor) {
       const key = this.context.keys.getState().keys.find(({ id }) => id === hop.keyId);
-      if (!key) throw createMissingKeyError(hop, 'The key of this connection is missing');
+      if (!key) throw createUnusableKeyError(hop, `The key of ${hop.name} is missing`);
       return this.unlockKey(hop, key);
     }
     const isPasswordAccepted = request.acceptedMethods.some((method) => method !== 'publickey');
@@ -85,22 +86,29 @@ export class CredentialProvider {
     const { secretStore, keyOperations } = this.context.services;
     const secret = await secretStore.getSecret(key.id).catch(() => null);
     if (secret === null)
-      throw createMissingKeyError(hop, `Secure storage has no private key for ${key.label}`);
-    if (!key.hasPassphrase) return { type: 'privateKey', privateKey: await keyOperations.unlockKey(secret) };
+      throw createUnusableKeyError(hop, `Secure storage has no private key for ${key.label}`);
 
     const { ask } = this.context.prompts.getState();
     for (let hasFailed = false; ; hasFailed = true) {
-      const passphrase = await ask('passphrase', hop, { sshKey: key, hasFailed }, this.signal);
+      const passphrase = key.hasPassphrase
+        ? await ask('passphrase', hop, { sshKey: key, hasFailed }, this.signal)
+        : undefined;
       if (passphrase === null) throw new CancelledError();
       try {
         return { type: 'privateKey', privateKey: await keyOperations.unlockKey(secret, passphrase) };
       } catch (error) {
-        if (!(error instanceof KeyError && error.reason === 'wrongPassphrase')) throw error;
+        if (!(error instanceof KeyError)) throw error;
+        if (error.reason === 'wrongPassphrase') continue;
+        throw createUnusableKeyError(hop, `Could not use the key ${key.label}`, error.message);
       }
     }
   }
 }
 
-function createMissingKeyError(hop: ProfileDraft, message: string): ConnError {
-  return new ConnError('AUTH_FAILED', message, `${formatAddress(hop)} · Import the key again in Settings`);
+function createUnusableKeyError(
+  hop: ProfileDraft,
+  message: string,
+  advice: string = 'Import the key again in Settings, or edit the connection and choose another.',
+): ProfileError {
+  return new ProfileError('AUTH_FAILED', message, `${formatAddress(hop)} · No key was sent`, advice);
 }

@@ -2,6 +2,7 @@ import { v4 as createUuid } from 'uuid';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { CancelledError, ConnError, toConnError } from '@/lib/errors';
+import { linkKey } from '@/lib/profiles/linkKey';
 import {
   type ConnectStep,
   formatAddress,
@@ -12,7 +13,6 @@ import {
 } from '@/lib/ssh/SshTransport';
 import type { ProfileDraft } from '@/lib/storage/records';
 
-import { getKeyAuthMethod } from '../keyStore';
 import type { NetworkStore } from '../networkStore';
 import type { SettingsStore } from '../settingsStore';
 import { logIn, type LoginOptions, type LoginProgress } from './logIn';
@@ -185,9 +185,7 @@ export function createSessionStore(context: SessionContext): SessionStore {
       else patchSession(id, { state: 'connected', transport, serverInfo });
       // Reconnect and "Save as profile" then use the key that worked.
       if (chosenKey && !store.getState().sessions[id]?.isSaved) {
-        patchSession(id, {
-          profile: { ...profile, authMethod: getKeyAuthMethod(chosenKey), keyId: chosenKey.id },
-        });
+        patchSession(id, { profile: linkKey(profile, chosenKey) });
       }
     } catch (error) {
       if (signal.aborted) return false;

@@ -50,6 +50,30 @@ test('Delete removes the profile after a confirmation', async () => {
   expect(await screen.findByText('No connections yet')).toBeOnTheScreen();
 });
 
+test('deleting a jump host names at most ten of the profiles behind it', async () => {
+  for (let index = 1; index <= 12; index += 1)
+    device.addProfile({ name: `x${index}`, host: TEST_HOST, jumpProfileId: 'web-prod' }, null);
+  await renderApp({ device });
+  await openMenu('web-prod');
+  await chooseMenuItem('Delete');
+  expect((await answerDialog('Cancel')).message).toContain('x10 and 2 more');
+});
+
+test('deleting a connected profile warns that it disconnects', async () => {
+  await renderApp({ device });
+  await connectAndGoBack();
+  await openMenu(/^web-prod, /);
+  await chooseMenuItem('Delete');
+  expect((await answerDialog('Cancel')).message).toContain('It is connected');
+});
+
+test('a deleted jump host is explained as a fault of the profile', async () => {
+  device.addProfile({ name: 'db', host: TEST_HOST, jumpProfileId: 'deleted' });
+  await renderApp({ device });
+  await pressElement('db');
+  expect(await screen.findByText('Edit the connection and choose another jump host.')).toBeOnTheScreen();
+});
+
 test('offline, a profile does not connect', async () => {
   await renderApp({ device });
   act(() => device.networkMonitor.setOnline(false));

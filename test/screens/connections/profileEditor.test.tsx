@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { profileTable } from '@/lib/storage/tables';
+import { keyOperations } from '@/lib/keys/cryptoKeyOperations';
+import { keyTable, profileTable } from '@/lib/storage/tables';
 
 import { FAKE_PASSWORD } from '../../../dev/fakes/FakeServer';
 import { chooseMenuItem, enterText, openMenu, pressElement } from '../../support/app/actions';
@@ -80,6 +81,18 @@ test('Test shows the cause of a failure inline', async () => {
   ).toBeOnTheScreen();
 });
 
+test('a password that is remembered during Test survives Save', async () => {
+  await openEditor();
+  await pressElement('Test');
+  await screen.findByText('Enter your password');
+  await enterText('Password', FAKE_PASSWORD);
+  await setRemember(true);
+  await pressElement('Sign in');
+  await screen.findByText('Connection works');
+  await saveProfile();
+  expect(device.secretStore.secrets.size).toBe(1);
+});
+
 test('a test result is cleared when the host changes', async () => {
   await openEditor(FAKE_PASSWORD);
   await pressElement('Test');
@@ -100,6 +113,56 @@ test('a jump host is saved', async () => {
   await pressElement(/^bastion, /);
   await saveProfile();
   expect(device.readTable(profileTable)[1].jumpProfileId).toBe('bastion');
+});
+
+describe('among 1,000 profiles, the jump host picker', () => {
+  beforeEach(async () => {
+    const [bastion] = device.readTable(profileTable);
+    const names = Array.from({ length: 1_000 }, (_, index) => `x-${index}`);
+    device.addRecords(profileTable, ...names.map((name) => ({ ...bastion, id: name, name })));
+    await openEditor();
+    await pressElement('Jump host, None');
+  });
+
+  test('renders only the first rows', async () => {
+    expect(await screen.findByText('Search to find 971 more.')).toBeOnTheScreen();
+  });
+
+  test('finds the last one by search', async () => {
+    await enterText('Search jump hosts', 'x-999');
+    await pressElement(/^x-999, /);
+    expect(await screen.findByLabelText('Jump host, x-999')).toBeOnTheScreen();
+  });
+});
+
+describe('after a key is chosen for an imported profile', () => {
+  beforeEach(async () => {
+    const { secret: _secret, ...publicParts } = await keyOperations.generateKey('laptop');
+    device.addRecords(keyTable, { ...publicParts, id: 'laptop', label: 'laptop', createdAt: 0 });
+    device.addProfile({ name: 'api', host: TEST_HOST, neededKey: '~/.ssh/work' }, null);
+    device.addProfile({ name: 'db', host: TEST_HOST, neededKey: '~/.ssh/work' }, null);
+    device.addProfile({ name: 'nas', host: TEST_HOST, neededKey: '~/.ssh/home' }, null);
+    await renderApp({ device });
+    await openMenu('api');
+    await chooseMenuItem('Edit');
+    await pressElement('Key, Choose a key');
+    await pressElement(/^laptop, /);
+    await waitFor(() => expect(screen.getByLabelText('Save')).toBeEnabled());
+    await pressElement('Save');
+  });
+
+  const listLinkedNames = () =>
+    device.readTable(profileTable).flatMap(({ name, keyId }) => (keyId === 'laptop' ? [name] : []));
+
+  test('the profiles that need the same file can take it too', async () => {
+    await answerDialog('Use for all');
+    await waitFor(() => expect(listLinkedNames()).toEqual(['api', 'db']));
+  });
+
+  test('declining leaves the other profiles as they are', async () => {
+    await answerDialog('Only this one');
+    expect(listLinkedNames()).toEqual(['api']);
+  });
 });
 
 test('closing with unsaved edits asks first', async () => {

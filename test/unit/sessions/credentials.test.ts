@@ -94,6 +94,22 @@ describe('passwords', () => {
     expect(device.secretStore.secrets.size).toBe(0);
   });
 
+  test('deleting a profile deletes a password whose record was never written', async () => {
+    device.addProfile({ name: 'web', host: HOST }, null);
+    device.keyValueStore.isRefusingWrites = true;
+    await signInWithPassword(await startCoreStores(device), FAKE_PASSWORD);
+    await (await startCoreStores(device)).profiles.getState().deleteProfile('web');
+    expect(device.secretStore.secrets.size).toBe(0);
+  });
+
+  test('a profile without a saved password is deleted while secure storage refuses', async () => {
+    device.addProfile({ name: 'web', host: HOST }, null);
+    device.secretStore.isRefusing = true;
+    const { profiles } = await startCoreStores(device);
+    await profiles.getState().deleteProfile('web');
+    expect(profiles.getState().profiles).toEqual([]);
+  });
+
   test('a duplicate has no saved password', async () => {
     const profile = device.addProfile({ name: 'web', host: HOST });
     const profiles = (await startCoreStores(device)).profiles.getState();
@@ -116,6 +132,25 @@ describe('keys', () => {
     device.secretStore.secrets.clear();
     await app.connect('web');
     expect(app.getSession('web').error.message).toBe('Secure storage has no private key for phone');
+  });
+
+  test('a damaged private key fails as an authentication error', async () => {
+    const { app, key } = await startWithKeyProfile();
+    device.secretStore.secrets.set(key.id, '{');
+    await app.connect('web');
+    expect(app.getSession('web').error).toMatchObject({
+      code: 'AUTH_FAILED',
+      detail: expect.stringContaining(`${HOST}:22`),
+    });
+  });
+
+  test('importing a key again without its passphrase updates the method of its profiles', async () => {
+    const { app, key } = await startWithKeyProfile(PASSPHRASE);
+    const profiles = app.profiles.getState();
+    await profiles.saveProfiles([{ ...profiles.getProfile('web'), authMethod: 'keyPassphrase' }]);
+    const privateKey = await keyOperations.unlockKey(device.secretStore.secrets.get(key.id), PASSPHRASE);
+    await app.keys.getState().addKey('phone', await keyOperations.importKey(privateKey));
+    expect(profiles.getProfile('web')).toMatchObject({ keyId: key.id, authMethod: 'key' });
   });
 
   test('deleting a key deletes its secret', async () => {

@@ -2,12 +2,9 @@ import { type ReactElement, useState } from 'react';
 import { useController } from 'react-hook-form';
 
 import { FormPicker } from '@/components/ui/FormField';
-import { type Option, OptionSheet } from '@/components/ui/OptionSheet';
 import { useAppStore } from '@/hooks/useApp';
-import { listJumpCandidates } from '@/lib/profiles/jumpChain';
-import { sortProfilesByName } from '@/lib/profiles/searchProfiles';
-import { formatEndpoint } from '@/lib/ssh/SshTransport';
 
+import { JumpHostSheet } from './JumpHostSheet';
 import type { ProfileForm } from './useProfileForm';
 
 export function JumpHostField({ form, profileId }: { form: ProfileForm; profileId: string }): ReactElement {
@@ -16,18 +13,6 @@ export function JumpHostField({ form, profileId }: { form: ProfileForm; profileI
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const jumpProfile = profiles.find(({ id }) => id === field.value);
   const isDeleted = field.value !== '' && !jumpProfile;
-
-  function listOptions(): Option<string>[] {
-    const candidates = sortProfilesByName(listJumpCandidates(profileId, profiles));
-    return [
-      { value: '', label: 'None', description: 'Connect directly' },
-      ...candidates.map((profile) => ({
-        value: profile.id,
-        label: profile.name,
-        description: formatEndpoint(profile),
-      })),
-    ];
-  }
 
   return (
     <>
@@ -39,11 +24,9 @@ export function JumpHostField({ form, profileId }: { form: ProfileForm; profileI
         onPress={() => setIsPickerOpen(true)}
       />
       {isPickerOpen && (
-        <OptionSheet
-          title="Jump host"
-          message="Reach this server through another saved connection."
-          options={listOptions()}
-          selectedValue={field.value}
+        <JumpHostSheet
+          profileId={profileId}
+          selectedId={field.value}
           onSelect={field.onChange}
           onClose={() => setIsPickerOpen(false)}
         />

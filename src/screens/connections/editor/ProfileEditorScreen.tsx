@@ -15,6 +15,7 @@ import { ConnectionTestCard } from './ConnectionTestCard';
 import { JumpHostField } from './JumpHostField';
 import { ProfileField } from './ProfileField';
 import { SignInSection } from './SignInSection';
+import { useOfferKey } from './useOfferKey';
 import { useProfileForm } from './useProfileForm';
 
 export function ProfileEditorScreen({ navigation, route }: RootScreenProps<'ProfileEditor'>): ReactElement {
@@ -23,6 +24,7 @@ export function ProfileEditorScreen({ navigation, route }: RootScreenProps<'Prof
   const { isDirty, isValid, isSubmitting } = form.formState;
   const allowLeaving = useDiscardGuard(isDirty);
   const deleteProfile = useDeleteProfile();
+  const offerKey = useOfferKey();
 
   async function saveProfile({ draft, password, shouldRememberPassword }: ProfileFormResult): Promise<void> {
     const { saveProfiles, rememberPassword, forgetPassword } = profiles.getState();
@@ -40,6 +42,7 @@ export function ProfileEditorScreen({ navigation, route }: RootScreenProps<'Prof
     }
     allowLeaving();
     navigation.goBack();
+    if (draft.keyId && initialProfile.neededKey) await offerKey(draft.keyId, initialProfile.neededKey);
   }
 
   async function deleteAndLeave(): Promise<void> {

@@ -12,8 +12,9 @@ import { SectionHeader } from '@/components/ui/SectionHeader';
 import { type Segment, SegmentedControl } from '@/components/ui/SegmentedControl';
 import { spacing } from '@/constants/theme';
 import { useAppStore, useStores } from '@/hooks/useApp';
+import { describeKey, KEY_TYPE_LABELS } from '@/lib/keys/describeKey';
+import { getKeyAuthMethod } from '@/lib/profiles/linkKey';
 import type { AuthMethod, ProfileDraft, SshKey } from '@/lib/storage/records';
-import { getKeyAuthMethod } from '@/stores/keyStore';
 
 import { ProfileField } from './ProfileField';
 import type { ProfileForm } from './useProfileForm';
@@ -90,7 +91,7 @@ function KeyGroup({ form, profile }: SignInSectionProps): ReactElement {
         <FormPicker
           label="Key"
           value={selectedKey?.label}
-          remark={selectedKey?.type}
+          remark={selectedKey && KEY_TYPE_LABELS[selectedKey.type]}
           placeholder="Choose a key"
           error={fieldState.error?.message}
           onPress={() => setIsPickerOpen(true)}
@@ -100,19 +101,15 @@ function KeyGroup({ form, profile }: SignInSectionProps): ReactElement {
         <OptionSheet
           title={keys.length > 0 ? 'Choose a key' : 'No keys yet'}
           message={
-            keys.length > 0 ? undefined : 'Generate a key on this device, or import one that you have.'
+            keys.length > 0 ? undefined : 'Generate a key for this device, or import one you already have.'
           }
-          options={keys.map(({ id, label, type, hasPassphrase }) => ({
-            value: id,
-            label,
-            description: hasPassphrase ? `${type} · passphrase` : type,
-          }))}
+          options={keys.map((key) => ({ value: key.id, label: key.label, description: describeKey(key) }))}
           selectedValue={field.value}
           onSelect={(keyId) => selectKey(keys.find(({ id }) => id === keyId))}
           onClose={() => setIsPickerOpen(false)}
         >
           <Button
-            label="Add a key"
+            label="Add key"
             icon="add"
             variant={keys.length > 0 ? 'secondary' : 'primary'}
             onPress={addKey}

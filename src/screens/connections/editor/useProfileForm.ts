@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { v4 as createUuid } from 'uuid';
 
@@ -53,5 +53,12 @@ export function useProfileForm(profileId: string | undefined): ProfileEditor {
     resolver: zodResolver(schema),
     mode: 'all',
   });
+
+  // The sign-in prompt of a test can save a password, which Save would otherwise delete.
+  const hasSavedPassword = profiles.find(({ id }) => id === initialProfile.id)?.hasSavedPassword;
+  useEffect(() => {
+    if (hasSavedPassword) form.setValue('shouldRememberPassword', true);
+  }, [form, hasSavedPassword]);
+
   return { form, initialProfile, isNew };
 }

@@ -6,6 +6,7 @@ import { FormGroup } from '@/components/ui/FormGroup';
 import { FormRow, FormSwitch } from '@/components/ui/FormRow';
 import { Hero } from '@/components/ui/Hero';
 import { Sheet } from '@/components/ui/Sheet';
+import { KEY_TYPE_LABELS } from '@/lib/keys/describeKey';
 import { formatEndpoint } from '@/lib/ssh/SshTransport';
 import type { Prompt } from '@/stores/sessions/promptStore';
 
@@ -59,7 +60,7 @@ export function SignInSheet({
               icon="key"
               iconColor="warning"
               label={key.label}
-              value={key.type}
+              value={KEY_TYPE_LABELS[key.type]}
               onPress={() => respond({ type: 'key', key })}
             />
           ))}

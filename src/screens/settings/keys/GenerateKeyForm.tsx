@@ -9,10 +9,9 @@ import { FormField, type FormFieldProps } from '@/components/ui/FormField';
 import { FormGroup } from '@/components/ui/FormGroup';
 import { useServices, useStores } from '@/hooks/useApp';
 import { getErrorMessage } from '@/lib/errors';
+import { keyLabelSchema } from '@/lib/keys/keyLabelSchema';
 import { createUniqueName, normalizeName } from '@/lib/profiles/profileRules';
 import type { SshKey } from '@/lib/storage/records';
-
-import { keyLabelSchema } from './keyLabel';
 
 const formSchema = z
   .object({ label: keyLabelSchema, passphrase: z.string(), confirmation: z.string() })

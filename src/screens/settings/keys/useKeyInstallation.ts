@@ -3,9 +3,9 @@ import { useEffect, useRef, useState } from 'react';
 import { useStores } from '@/hooks/useApp';
 import { CancelledError, type ConnError, toConnError } from '@/lib/errors';
 import { installPublicKey, type InstallResult } from '@/lib/keys/installPublicKey';
+import { linkKey } from '@/lib/profiles/linkKey';
 import { createAuthError } from '@/lib/ssh/connectionErrors';
 import type { ProfileDraft, SshKey } from '@/lib/storage/records';
-import { getKeyAuthMethod } from '@/stores/keyStore';
 import { isConnecting, type SessionStore } from '@/stores/sessions/sessionStore';
 
 export const INSTALLATION_STEPS = ['signIn', 'install', 'verify'] as const;
@@ -23,10 +23,6 @@ interface KeyInstallation {
   startInstallation: (profile: ProfileDraft, key: SshKey) => Promise<void>;
   /** Returns to `idle`. A write under way completes. */
   cancelInstallation: () => void;
-}
-
-export function linkKey(profile: ProfileDraft, key: SshKey): ProfileDraft {
-  return { ...profile, authMethod: getKeyAuthMethod(key), keyId: key.id, neededKey: undefined };
 }
 
 /** Uses the profile's session, and leaves it open only if it was open before. */

@@ -1,5 +1,5 @@
-import type { KeyType } from '@/lib/keys/KeyOperations';
-import type { SshKey } from '@/lib/storage/records';
+import type { SshKey } from '../storage/records';
+import type { KeyType } from './KeyOperations';
 
 export const KEY_TYPE_LABELS: Record<KeyType, string> = { ed25519: 'ed25519', rsa: 'RSA', ecdsa: 'ECDSA' };
 

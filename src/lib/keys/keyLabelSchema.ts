@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { MAX_NAME_LENGTH } from '@/lib/storage/records';
+import { MAX_NAME_LENGTH } from '../storage/records';
 
 export const keyLabelSchema = z
   .string()
