@@ -1,6 +1,4 @@
-import { randomBytes } from 'node:crypto';
-
-import { getParentPath, joinPath } from '../../files/paths';
+import { getBackupPath } from '../../files/backups';
 import type { SftpChannel } from './SftpChannel';
 import { createClientRefusal, getResultOrNull, isStatusError } from './sftpErrors';
 import { lstatPath, renamePath, unlinkPath } from './sftpRequests';
@@ -28,10 +26,9 @@ async function replaceThroughBackup(
   if (!destinationStats) return renamePath(channel, sourcePath, destinationPath);
   if (destinationStats.isDirectory()) throw createClientRefusal('exists', 'Is a directory');
 
-  const backupPath = joinPath(
-    getParentPath(destinationPath),
-    `twinport-${randomBytes(4).toString('hex')}.old`,
-  );
+  const backupPath = getBackupPath(destinationPath);
+  // The destination exists, so a backup from an earlier replacement is obsolete.
+  await getResultOrNull(unlinkPath(channel, backupPath));
   await renamePath(channel, destinationPath, backupPath);
   try {
     await renamePath(channel, sourcePath, destinationPath);
@@ -42,6 +39,6 @@ async function replaceThroughBackup(
     });
     throw error;
   }
-  // The replacement is complete even if the backup cannot be removed.
-  await unlinkPath(channel, backupPath).catch(() => {});
+  // The replacement is complete even if the server refuses to remove the backup.
+  await getResultOrNull(unlinkPath(channel, backupPath));
 }
