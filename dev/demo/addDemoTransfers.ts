@@ -99,14 +99,14 @@ async function createStoredTransfer(
   if (percent === 0) return { transfer, checkpoint: journal.createCheckpoint() };
   if (percent === 100) return { transfer, checkpoint: null };
 
-  const item = { path: getBaseName(sourcePath), partialIndex: 0 };
+  const item = { path: getBaseName(sourcePath) };
   const partial = {
-    path: joinPath(destinationDirectory, journal.getPartialName(item)),
+    path: joinPath(destinationDirectory, journal.createPartialName()),
     offset: doneBytes,
     source: getVersion(source),
   };
   destinationTree.addFile(partial.path, { size: doneBytes });
-  const progress = { nextPartialIndex: 1, lastStartedPath: item.path, pendingItems: [{ ...item, partial }] };
+  const progress = { lastStartedPath: item.path, pendingItems: [{ ...item, partial }] };
   return { transfer, checkpoint: { ...journal.createCheckpoint(), ...progress } };
 }
 

@@ -2,6 +2,8 @@ import { shallow } from 'zustand/vanilla/shallow';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { Throttle } from '@/lib/concurrency/Throttle';
+import { getErrorMessage } from '@/lib/errors';
+import { escapeControlCharacters } from '@/lib/text/escapeControlCharacters';
 import type { TransferRequest } from '@/lib/transfers/createTransfers';
 import { transferTable, type StoredQueue } from '@/lib/transfers/storedQueue';
 import {
@@ -34,7 +36,10 @@ export interface TransferState extends TransferGroups {
   /** The conflict that waits for an answer. Pausing or cancelling its transfer withdraws it. */
   question: ConflictQuestion | null;
   load(): Promise<void>;
-  /** Returns the ids of the new transfers: many small files share one. None if the session never connected. */
+  /**
+   * Returns the ids of the new transfers: many small files share one. There are none if the session never
+   * connected, or if the request is refused, in which case a toast says why.
+   */
   enqueue(request: TransferRequest): string[];
   pause(id: string): void;
   /** Continues a paused or failed transfer. Reconnects if necessary, for a queued transfer too. */
@@ -175,7 +180,12 @@ export function createTransferStore(core: CoreStores, services: Services): Trans
       if (!origin) return [];
       sessionLink.addConnections();
       saveThrottle.requestImmediateRun();
-      return queue.enqueue(request, origin);
+      try {
+        return queue.enqueue(request, origin);
+      } catch (error) {
+        core.toasts.getState().showToast(escapeControlCharacters(getErrorMessage(error)), 'error');
+        return [];
+      }
     },
 
     pause: (id) => runCommand(() => queue.pause([id])),

@@ -38,15 +38,20 @@ export function getRecoveryPath(partialPath: string, targetPath: string): string
 }
 
 /**
- * Moves the backup of `path` back, or removes it if the replacement was completed. Resolves with
- * whether there was a backup.
+ * Moves the backup of `path` back if `path` is missing, and resolves with whether it did. If both exist,
+ * the replacement was completed, and the backup is removed, provided that the caller made it.
  */
-export function resolveBackup(fileSystem: FileSystem, path: string): Promise<boolean> {
+export function restoreBackup(
+  fileSystem: FileSystem,
+  path: string,
+  { isOwnBackup }: { isOwnBackup: boolean },
+): Promise<boolean> {
   return runExclusively(fileSystem, path, async () => {
     const backup = await findEntry(fileSystem, getBackupPath(path));
     if (backup?.kind !== 'file') return false;
-    if (await findEntry(fileSystem, path)) await fileSystem.remove(backup.path, 'file');
-    else await fileSystem.rename(backup.path, path);
-    return true;
+    const isMissing = (await findEntry(fileSystem, path)) === null;
+    if (isMissing) await fileSystem.rename(backup.path, path);
+    else if (isOwnBackup) await fileSystem.remove(backup.path, 'file');
+    return isMissing;
   });
 }

@@ -1,9 +1,9 @@
+import { getRecoveryPath } from './backups';
 import { createFileContent } from './content';
-import { isEntryError, removeIfPresent } from './entryLookup';
+import { findEntry, isEntryError, removeIfPresent } from './entryLookup';
 import { FileError, isFileError } from './FileError';
 import type { FileAttributes, FileEntry, FileSystem } from './FileSystem';
 import { IncompleteFileError, overwriteInPlace } from './overwriteInPlace';
-import { getRecoveryPath } from './partialNames';
 import { getParentPath } from './paths';
 
 export interface CommitRequest {
@@ -11,13 +11,15 @@ export interface CommitRequest {
   /** The size that the partial file must have. */
   byteCount: number;
   path: string;
-  /** The regular file at `path`, or null if the name is free. */
-  target: FileEntry | null;
+  /** If it is false, the commit fails with `exists` when `path` is taken. */
+  canReplace: boolean;
   modifiedAt?: number;
+  /** Receives the entry that is about to be replaced. Throws to prevent that. */
+  verifyTarget?: (target: FileEntry) => void;
 }
 
 /** Resolves with false if the file system refuses `attributes`. */
-async function trySetAttributes(
+export async function trySetAttributes(
   fileSystem: FileSystem,
   path: string,
   attributes: FileAttributes,
@@ -68,14 +70,16 @@ async function tryReplace(fileSystem: FileSystem, partial: FileEntry, target: Fi
 
 /** Copies `partial` into `target`. A complete copy stays on the file system for as long as `target` is not. */
 async function copyInPlace(fileSystem: FileSystem, partial: FileEntry, target: FileEntry): Promise<void> {
-  const recoveryPath = getRecoveryPath(partial.path);
-  await removeIfPresent(fileSystem, recoveryPath);
-  await fileSystem.rename(partial.path, recoveryPath);
+  const recoveryPath = getRecoveryPath(partial.path, target.path);
+  // An earlier attempt left its copy, so `target` may be incomplete already.
+  const isRepair = (await findEntry(fileSystem, recoveryPath)) !== null;
+  if (isRepair) await fileSystem.replace(partial.path, recoveryPath);
+  else await fileSystem.rename(partial.path, recoveryPath);
   try {
     const content = createFileContent(fileSystem, recoveryPath, partial.size);
     await overwriteInPlace(fileSystem, target, content, recoveryPath);
   } catch (error) {
-    if (!(error instanceof IncompleteFileError)) {
+    if (!isRepair && !(error instanceof IncompleteFileError)) {
       await fileSystem.rename(recoveryPath, partial.path).catch(() => undefined);
     }
     throw error;
@@ -86,10 +90,12 @@ async function copyInPlace(fileSystem: FileSystem, partial: FileEntry, target: F
 /** Checks the size of a fully written partial file, and makes it the file at `path`. */
 export async function commitPartialFile(
   fileSystem: FileSystem,
-  { partialPath, byteCount, path, target, modifiedAt }: CommitRequest,
+  { partialPath, byteCount, path, canReplace, modifiedAt, verifyTarget }: CommitRequest,
 ): Promise<void> {
-  const [partial] = await Promise.all([
+  const [partial, target] = await Promise.all([
     fileSystem.stat(partialPath),
+    // The content, mode and owner may all have changed while the partial file was written.
+    canReplace ? findEntry(fileSystem, path) : null,
     trySetModifiedAt(fileSystem, partialPath, modifiedAt),
   ]);
   if (partial.size !== byteCount) {
@@ -98,10 +104,11 @@ export async function commitPartialFile(
     throw new FileError('failure', 'write', path, detail);
   }
 
-  if (!target) {
-    await fileSystem.rename(partialPath, path);
-  } else if (!(await tryReplace(fileSystem, partial, target))) {
-    await copyInPlace(fileSystem, partial, target);
-    await trySetModifiedAt(fileSystem, path, modifiedAt);
-  }
+  if (!target) return fileSystem.rename(partialPath, path);
+  verifyTarget?.(target);
+  if (target.kind !== 'file')
+    throw new FileError('exists', 'replace', path, 'It is no longer a regular file');
+  if (await tryReplace(fileSystem, partial, target)) return;
+  await copyInPlace(fileSystem, partial, target);
+  await trySetModifiedAt(fileSystem, path, modifiedAt);
 }

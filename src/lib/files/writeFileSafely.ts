@@ -1,13 +1,22 @@
+import { runExclusively } from '../concurrency/runExclusively';
 import { throwIfAborted } from '../errors';
-import { commitPartialFile, trySetModifiedAt } from './commitPartialFile';
+import {
+  commitPartialFile,
+  trySetAttributes,
+  trySetModifiedAt,
+  type CommitRequest,
+} from './commitPartialFile';
 import { writeContent, type Content } from './content';
 import { findEntry, followLink, isEntryError, removeIfPresent } from './entryLookup';
 import { FileError, isFileError } from './FileError';
 import type { FileEntry, FileSystem } from './FileSystem';
 import { overwriteInPlace } from './overwriteInPlace';
+import { isPartialName } from './partialNames';
 import { getBaseName, getParentPath, joinPath } from './paths';
 
 const OWNER_ONLY_MODE = 0o600;
+const GROUP_AND_OTHER_BITS = 0o077;
+const TEMPORARY_DIRECTORY = '/tmp';
 
 export interface PartialFile {
   path: string;
@@ -15,7 +24,7 @@ export interface PartialFile {
   offset: number;
 }
 
-export interface SafeWriteRequest {
+export interface SafeWriteRequest extends Pick<CommitRequest, 'modifiedAt' | 'verifyTarget'> {
   path: string;
   /** The entry to overwrite. If it is null, the write fails with `exists` when `path` is taken. */
   existing: FileEntry | null;
@@ -24,14 +33,13 @@ export interface SafeWriteRequest {
   partialName: string;
   /** An earlier partial file of the same content, to continue. */
   partial?: PartialFile;
-  modifiedAt?: number;
   signal?: AbortSignal;
   /** Runs the step that holds the source and the partial file open. */
   limitOpenFiles?: <T>(task: () => Promise<T>) => Promise<T>;
   /** Called before a partial file is created, and as it grows. After a failure the caller removes it. */
   onPartial: (partial: PartialFile) => void;
   /** Runs when the partial file is complete. Rejects to prevent the commit. */
-  verify?: (partial: PartialFile) => Promise<void>;
+  verifyPartial?: (partial: PartialFile) => Promise<void>;
 }
 
 /** The partial file may get another group than `target`, so its group has no more rights than others. */
@@ -57,6 +65,7 @@ async function writePartial(
   mode?: number,
 ): Promise<PartialFile | FileError> {
   let isOpened = false;
+  let confirmedOffset = offset;
   onPartial({ path, offset });
   try {
     const byteCount = await writeContent(fileSystem, path, content, {
@@ -67,11 +76,14 @@ async function writePartial(
       // Otherwise a power cut after the rename could lose both versions.
       isDurable: existing !== null,
       onOpen: () => (isOpened = true),
-      onProgress: (confirmedOffset) => onPartial({ path, offset: confirmedOffset }),
+      onProgress: (newOffset) => onPartial({ path, offset: (confirmedOffset = newOffset) }),
     });
     onPartial({ path, offset: byteCount });
     return { path, offset: byteCount };
   } catch (error) {
+    // Every write was confirmed, so the flush or the close failed, and any of the bytes may be lost.
+    const isWriteError = isOpened && error instanceof FileError && error.operation === 'write';
+    if (isWriteError && confirmedOffset >= content.size) onPartial({ path, offset: 0 });
     const isSourceError = error instanceof FileError && error.operation === 'read';
     if (isOpened || !isEntryError(error) || (isSourceError && error.reason !== 'unsupported')) throw error;
     return error;
@@ -96,10 +108,13 @@ async function continuePartial(
   fileSystem: FileSystem,
   request: SafeWriteRequest,
   partial: PartialFile,
+  target: FileEntry | null,
 ): Promise<PartialFile | null> {
   const entry = await findEntry(fileSystem, partial.path);
   if (!entry) return null;
   if (entry.kind === 'file' && partial.offset > 0 && entry.size >= partial.offset) {
+    const isExposed = target?.mode !== undefined && (entry.mode ?? 0) & GROUP_AND_OTHER_BITS & ~target.mode;
+    if (isExposed) await trySetAttributes(fileSystem, partial.path, { mode: getPartialMode(target) });
     const result = await writePartial(fileSystem, request, partial);
     if (!(result instanceof FileError)) return result;
   }
@@ -114,7 +129,8 @@ async function stageContent(
   target: FileEntry | null,
 ): Promise<PartialFile | null> {
   const directoryPath = getParentPath(target?.path ?? request.path);
-  const continuedPartial = request.partial && (await continuePartial(fileSystem, request, request.partial));
+  const continuedPartial =
+    request.partial && (await continuePartial(fileSystem, request, request.partial, target));
   if (continuedPartial) {
     if (target || getParentPath(continuedPartial.path) === directoryPath) return continuedPartial;
     await removeIfPresent(fileSystem, continuedPartial.path);
@@ -128,8 +144,12 @@ async function stageContent(
     if (error instanceof FileError) return null;
     throw error;
   });
-  const homeResult = homePath && (await createPartial(fileSystem, request, homePath, OWNER_ONLY_MODE));
-  return !homeResult || homeResult instanceof FileError ? null : homeResult;
+  // The device has no home directory, and no temporary one within reach.
+  for (const otherPath of homePath ? [homePath, TEMPORARY_DIRECTORY] : []) {
+    const otherResult = await createPartial(fileSystem, request, otherPath, OWNER_ONLY_MODE);
+    if (!(otherResult instanceof FileError)) return otherResult;
+  }
+  return null;
 }
 
 /**
@@ -137,24 +157,35 @@ async function stageContent(
  * owner of an existing file survive, and so does a symlink to it. Resolves with the number of bytes.
  */
 export async function writeFileSafely(fileSystem: FileSystem, request: SafeWriteRequest): Promise<number> {
-  const { existing, content, partialName, modifiedAt, signal, limitOpenFiles = (task) => task() } = request;
+  const { existing, content, modifiedAt, verifyTarget, signal, limitOpenFiles = (task) => task() } = request;
   const target = existing && (await resolveTarget(fileSystem, existing));
   const path = target?.path ?? request.path;
   try {
     const partial = await limitOpenFiles(() => stageContent(fileSystem, request, target));
-    if (partial) await request.verify?.(partial);
-    throwIfAborted(signal);
-    if (partial) {
-      const byteCount = partial.offset;
-      await commitPartialFile(fileSystem, { partialPath: partial.path, byteCount, path, target, modifiedAt });
+    if (partial) await request.verifyPartial?.(partial);
+    // Two in-place writes at once, by a transfer and by the editor, would mix their content.
+    return await runExclusively(fileSystem, path, async () => {
+      throwIfAborted(signal);
+      if (partial) {
+        const { path: partialPath, offset: byteCount } = partial;
+        const canReplace = target !== null;
+        await commitPartialFile(fileSystem, {
+          partialPath,
+          byteCount,
+          path,
+          canReplace,
+          modifiedAt,
+          verifyTarget,
+        });
+        return byteCount;
+      }
+      const byteCount = await overwriteInPlace(fileSystem, target as FileEntry, content);
+      await trySetModifiedAt(fileSystem, path, modifiedAt);
       return byteCount;
-    }
-    const byteCount = await overwriteInPlace(fileSystem, target as FileEntry, content);
-    await trySetModifiedAt(fileSystem, path, modifiedAt);
-    return byteCount;
+    });
   } catch (error) {
     // The user knows the file by its destination path, not by its partial name.
-    if (!(error instanceof FileError) || getBaseName(error.path) !== partialName) throw error;
+    if (!(error instanceof FileError) || !isPartialName(getBaseName(error.path))) throw error;
     throw new FileError(error.reason, 'write', request.path, error.detail);
   }
 }

@@ -1,11 +1,12 @@
+import { getBackupName, getRecoveryPath, restoreBackup } from '../files/backups';
 import { createFileContent, startsWithContent } from '../files/content';
-import { followLink, isEntryError, removeIfPresent } from '../files/entryLookup';
+import { findEntry, followLink, isEntryError, removeIfPresent } from '../files/entryLookup';
 import { FileError, isFileError } from '../files/FileError';
 import type { FileEntry } from '../files/FileSystem';
 import { writeFileSafely, type PartialFile } from '../files/writeFileSafely';
 import type { DestinationDirectory } from './DestinationDirectory';
 import { differsFromSource } from './differsFromSource';
-import { getVersion, isSameVersion, type PendingItem } from './Journal';
+import { getReplacedPath, getVersion, isSameVersion, type PendingItem } from './Journal';
 import type { PlanItem } from './planTransfer';
 import { isEarlierCopy, resolveConflict } from './resolveConflict';
 import type { RunContext } from './RunContext';
@@ -25,12 +26,16 @@ class SourceChangedError extends Error {
   }
 }
 
+class DestinationChangedError extends Error {}
+
 /** Copies one file of a plan: its conflict, its safe write, and a restart if the source changes. */
 export class FileCopy {
+  private readonly mappedName: string;
   private source: FileEntry;
   /** This file's share of the transfer's `doneBytes`. */
   private countedBytes: number;
   private hasRestarted = false;
+  private hasDestinationChanged = false;
 
   constructor(
     private readonly context: RunContext,
@@ -38,6 +43,7 @@ export class FileCopy {
     private readonly pending: PendingItem,
     private readonly directory: DestinationDirectory,
   ) {
+    this.mappedName = directory.getMappedName(item.node.name);
     this.source = item.node.entry;
     this.countedBytes = pending.partial?.offset ?? 0;
   }
@@ -55,27 +61,58 @@ export class FileCopy {
   }
 
   private async copyOrSkip(): Promise<string | null> {
-    const { context, directory, pending, source } = this;
-    const mappedName = directory.getMappedName(this.item.node.name);
-    const name = pending.decision?.name ?? mappedName;
-    const existing = await directory.findEntry(name);
-    if (!existing) return this.writeNewFile(name, mappedName);
+    const { directory, mappedName } = this;
+    const name = this.pending.decision?.name ?? mappedName;
+    const findCurrentEntry = (): Promise<FileEntry | null> =>
+      findEntry(this.context.destination, directory.getPath(name));
+    const existing = (await this.restoreEarlierBackup(name)) ? findCurrentEntry() : directory.findEntry(name);
+    try {
+      return await this.copyTo(name, await existing);
+    } catch (error) {
+      if (!(error instanceof DestinationChangedError)) throw error;
+      this.hasDestinationChanged = true;
+      return this.copyTo(name, await findCurrentEntry());
+    }
+  }
+
+  /** Resolves with whether an earlier run had left the file under its backup name. */
+  private async restoreEarlierBackup(name: string): Promise<boolean> {
+    const { destination, journal, transfer } = this.context;
+    if (transfer.direction === 'download') return false;
+    const replacedPath = getReplacedPath(this.pending);
+    if (replacedPath) return restoreBackup(destination, replacedPath, { isOwnBackup: true });
+    // After a kill, the journal may not know of the replacement.
+    const hasBackup = journal.isStale && (await this.directory.findEntry(getBackupName(name))) !== null;
+    return hasBackup && restoreBackup(destination, this.directory.getPath(name), { isOwnBackup: false });
+  }
+
+  private async copyTo(name: string, existing: FileEntry | null): Promise<string | null> {
+    const { context, pending, source } = this;
+    if (!existing) return this.writeNewFile(name);
 
     const target = await followLink(context.destination, existing);
     const overwritten = pending.decision?.overwritten;
-    if (!overwritten || !isSameVersion(overwritten, target)) {
-      if (await isEarlierCopy(context, source, target)) return this.finishUnwritten(name);
-      const resolution = await resolveConflict(context, source, { ...target, name, path: existing.path });
+    if (!overwritten || !isSameVersion(overwritten, target) || target.kind !== 'file') {
+      if (await isEarlierCopy(context, source, target, pending)) {
+        const recoveryPath = getRecoveryPath(pending.partial?.path ?? target.path, target.path);
+        await removeIfPresent(context.destination, recoveryPath);
+        return this.finishUnwritten(name);
+      }
+      // A numbered name was chosen so that nothing is overwritten.
+      const resolution =
+        overwritten === null
+          ? 'rename'
+          : await resolveConflict(context, source, { ...target, name, path: existing.path });
       if (resolution === 'skip') return this.finishUnwritten(null);
-      if (resolution === 'rename') return this.writeNewFile(await this.claimNewName(mappedName), mappedName);
-      pending.decision = { name, overwritten: getVersion(target) };
+      if (resolution === 'rename') return this.writeNewFile(await this.claimNewName());
+      pending.decision = { name, overwritten: { ...getVersion(target), path: target.path } };
     }
     await this.writeFile(name, existing);
     return name;
   }
 
-  private async claimNewName(mappedName: string): Promise<string> {
-    const name = await this.directory.claimNumberedName(mappedName, false);
+  private async claimNewName(): Promise<string> {
+    const name = await this.directory.claimNumberedName(this.mappedName, false);
     this.pending.decision = { name, overwritten: null };
     return name;
   }
@@ -84,7 +121,7 @@ export class FileCopy {
    * A name can turn out to be taken only at the final rename: by a file that appeared meanwhile, or by
    * one that the destination takes for the same name. Nobody agreed to overwrite it, so both are kept.
    */
-  private async writeNewFile(firstName: string, mappedName: string): Promise<string> {
+  private async writeNewFile(firstName: string): Promise<string> {
     let name = firstName;
     for (let renameCount = 0; ; renameCount += 1) {
       try {
@@ -92,7 +129,7 @@ export class FileCopy {
         return name;
       } catch (error) {
         if (!isFileError(error, 'exists') || renameCount === MAX_RENAME_COUNT) throw error;
-        name = await this.claimNewName(mappedName);
+        name = await this.claimNewName();
       }
     }
   }
@@ -132,7 +169,7 @@ export class FileCopy {
       path: this.directory.getPath(name),
       existing,
       content: createFileContent(context.source, source.path, source.size),
-      partialName: context.journal.getPartialName(pending),
+      partialName: context.journal.createPartialName(),
       partial: pending.partial,
       // A provider that does not know the date reports 0.
       modifiedAt: source.modifiedAt > 0 ? source.modifiedAt : undefined,
@@ -143,8 +180,16 @@ export class FileCopy {
         context.report.measureBytes(Math.max(0, partial.offset - this.countedBytes));
         this.setCountedBytes(partial.offset);
       },
-      verify: (partial) => this.verifySource(partial),
+      verifyPartial: (partial) => this.verifySource(partial),
+      verifyTarget: (target) => this.verifyTarget(target),
     });
+  }
+
+  /** A newer `target` is a new conflict, but only once: a live log would never stop being one. */
+  private verifyTarget(target: FileEntry): void {
+    const overwritten = this.pending.decision?.overwritten;
+    const isKnown = target.kind === 'file' && overwritten && isSameVersion(overwritten, target);
+    if (!isKnown && !this.hasDestinationChanged) throw new DestinationChangedError();
   }
 
   /** Rejects unless `partial` holds one whole version of the source. */

@@ -12,9 +12,10 @@ const versionSchema = z.object({ size: z.number(), modifiedAt: z.number() });
 
 const pendingItemSchema = z.object({
   path: z.string(),
-  partialIndex: z.number(),
   /** The outcome of a conflict: the name to write, and the file that may be overwritten there. */
-  decision: z.object({ name: z.string(), overwritten: versionSchema.nullable() }).optional(),
+  decision: z
+    .object({ name: z.string(), overwritten: versionSchema.extend({ path: z.string() }).nullable() })
+    .optional(),
   partial: z.object({ path: z.string(), offset: z.number(), source: versionSchema }).optional(),
 });
 
@@ -42,6 +43,11 @@ export function getVersion({ size, modifiedAt }: FileVersion): FileVersion {
 
 export function isSameVersion(first: FileVersion, second: FileVersion): boolean {
   return first.size === second.size && first.modifiedAt === second.modifiedAt;
+}
+
+/** Returns the file whose replacement may have begun, because the partial file of the item is complete. */
+export function getReplacedPath({ decision, partial }: PendingItem): string | null {
+  return partial && partial.offset >= partial.source.size ? (decision?.overwritten?.path ?? null) : null;
 }
 
 function hashItem({ path, node: { entry } }: PlanItem): number {
@@ -92,7 +98,7 @@ export class Journal {
     const { path } = item;
     if (this.isSettled(item)) this.settledChecksum = (this.settledChecksum - hashItem(item)) >>> 0;
     if (this.lastStartedPath === null || path > this.lastStartedPath) this.lastStartedPath = path;
-    const pendingItem = this.pendingItems.get(path) ?? { path, partialIndex: this.nextPartialIndex++ };
+    const pendingItem = this.pendingItems.get(path) ?? { path };
     this.pendingItems.set(path, pendingItem);
     return pendingItem;
   }
@@ -102,8 +108,12 @@ export class Journal {
     this.settledChecksum = (this.settledChecksum + hashItem(item)) >>> 0;
   }
 
-  getPartialName({ partialIndex }: PendingItem): string {
-    return getPartialName(this.partialTag, partialIndex);
+  /**
+   * No name is used twice. An outdated checkpoint, or a late request of a dead connection, can therefore
+   * not take a partial file that started over for the one that it knew.
+   */
+  createPartialName(): string {
+    return getPartialName(this.partialTag, this.nextPartialIndex++);
   }
 
   getPartialOffset({ path }: PlanItem): number {
@@ -112,6 +122,10 @@ export class Journal {
 
   getPartialPaths(): string[] {
     return [...this.pendingItems.values()].flatMap(({ partial }) => (partial ? [partial.path] : []));
+  }
+
+  getReplacedPaths(): string[] {
+    return [...this.pendingItems.values()].flatMap((item) => getReplacedPath(item) ?? []);
   }
 
   createCheckpoint(): Checkpoint {

@@ -2,8 +2,9 @@ import pLimit from 'p-limit';
 import { z } from 'zod';
 
 import { runPool } from '../concurrency/runPool';
+import { getOriginalPath, restoreBackup } from '../files/backups';
 import { isEntryError } from '../files/entryLookup';
-import type { FileSystem } from '../files/FileSystem';
+import type { FileEntry, FileSystem } from '../files/FileSystem';
 import { isPartialName } from '../files/partialNames';
 import { walkTree } from '../files/walkTree';
 import type { Journal } from './Journal';
@@ -14,7 +15,6 @@ import {
   type Transfer,
 } from './Transfer';
 
-const MAX_CLEANUP_COUNT = 200;
 const MAX_CONCURRENT_CLEANUPS = 4;
 const MAX_CONCURRENT_REMOVALS = 128;
 
@@ -23,7 +23,9 @@ export const cleanupSchema = z.object({
   server: serverIdentitySchema.nullable(),
   directoryPath: z.string(),
   partialPaths: z.array(z.string()),
-  /** Where to search for partial files that `partialPaths` may omit. */
+  /** Files that an interrupted replacement may have left under their backup name. */
+  replacedPaths: z.array(z.string()),
+  /** Where to search for the partial files and backups that the lists may omit. */
   sweep: z.object({ partialTag: z.string(), path: z.string(), isRecursive: z.boolean() }).nullable(),
 });
 
@@ -44,6 +46,7 @@ export function createCleanup(transfer: Transfer, journal: Journal): Cleanup | n
     server: direction === 'upload' ? server : null,
     directoryPath,
     partialPaths,
+    replacedPaths: direction === 'upload' ? journal.getReplacedPaths() : [],
     sweep: journal.isStale ? sweep : null,
   };
 }
@@ -54,19 +57,26 @@ function ignoreEntryError(error: unknown): never[] {
   throw error;
 }
 
-async function findPartialPaths(fileSystem: FileSystem, { sweep }: Cleanup): Promise<string[]> {
+async function listSweptEntries(fileSystem: FileSystem, { sweep }: Cleanup): Promise<FileEntry[]> {
   if (!sweep) return [];
   const root = await fileSystem.stat(await fileSystem.resolvePath(sweep.path));
-  const entries = sweep.isRecursive
-    ? (await walkTree(fileSystem, [root])).map(({ entry }) => entry)
-    : await fileSystem.listDir(root.path);
-  return entries.filter(({ name }) => isPartialName(name, sweep.partialTag)).map(({ path }) => path);
+  if (!sweep.isRecursive) return fileSystem.listDir(root.path);
+  return (await walkTree(fileSystem, [root])).map(({ entry }) => entry);
 }
 
-async function removePartialFiles(fileSystem: FileSystem, cleanup: Cleanup): Promise<void> {
-  const foundPaths = await findPartialPaths(fileSystem, cleanup).catch(ignoreEntryError);
-  const paths = [...new Set([...cleanup.partialPaths, ...foundPaths])];
-  await runPool(paths, { capacity: MAX_CONCURRENT_REMOVALS }, async (path) => {
+async function removeLeftovers(fileSystem: FileSystem, cleanup: Cleanup): Promise<void> {
+  const replacedPaths = new Set(cleanup.replacedPaths);
+  const partialPaths = new Set(cleanup.partialPaths);
+  for (const { name, path } of await listSweptEntries(fileSystem, cleanup).catch(ignoreEntryError)) {
+    const originalPath = cleanup.server && getOriginalPath(path);
+    if (originalPath) replacedPaths.add(originalPath);
+    else if (isPartialName(name, cleanup.sweep?.partialTag)) partialPaths.add(path);
+  }
+  await runPool([...replacedPaths], { capacity: MAX_CONCURRENT_REMOVALS }, async (path) => {
+    const isOwnBackup = cleanup.replacedPaths.includes(path);
+    await restoreBackup(fileSystem, path, { isOwnBackup }).catch(ignoreEntryError);
+  });
+  await runPool([...partialPaths], { capacity: MAX_CONCURRENT_REMOVALS }, async (path) => {
     await fileSystem.remove(path, 'file').catch(ignoreEntryError);
   });
 }
@@ -84,7 +94,7 @@ export class PartialCleaner {
   ) {}
 
   getCleanups(): Cleanup[] {
-    return [...this.cleanups].slice(-MAX_CLEANUP_COUNT);
+    return [...this.cleanups];
   }
 
   /** The removal waits for `writerDone`, since a run that is still stopping may yet create the files. */
@@ -112,7 +122,7 @@ export class PartialCleaner {
     const fileSystem = this.findFileSystem(cleanup.server);
     if (!fileSystem || !this.cleanups.has(cleanup)) return;
     try {
-      await removePartialFiles(fileSystem, cleanup);
+      await removeLeftovers(fileSystem, cleanup);
     } catch {
       return;
     }

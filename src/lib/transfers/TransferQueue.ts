@@ -1,6 +1,6 @@
 import pLimit from 'p-limit';
 
-import { toConnError, type ConnError } from '../errors';
+import { ConnError, toConnError } from '../errors';
 import type { FileSystem } from '../files/FileSystem';
 import { IncompleteFileError } from '../files/overwriteInPlace';
 import { ConflictQuestions } from './ConflictQuestions';
@@ -13,7 +13,7 @@ import type { RunContext } from './RunContext';
 import { RunReport } from './RunReport';
 import { runTransfer } from './runTransfer';
 import { createServerChangedError, isSameEndpoint, isSameServer, type TransferConnection } from './servers';
-import { interruptTransfer, limitStoredQueue, type StoredQueue } from './storedQueue';
+import { fitsStoredQueue, interruptTransfer, limitStoredQueue, type StoredQueue } from './storedQueue';
 import {
   canPause,
   canResume,
@@ -58,7 +58,7 @@ export class TransferQueue {
   private readonly limitOpenFiles = pLimit(MAX_OPEN_FILES);
   private readonly questions = new ConflictQuestions(() => this.options.onChange?.());
   private readonly cleaner = new PartialCleaner(
-    (server) => (server ? this.findConnection(server)?.fileSystem : this.options.localFileSystem),
+    (server) => this.findCleanupFileSystem(server),
     ({ server, directoryPath }) => {
       this.announceDirectoryChange(server, directoryPath);
       this.options.onChange?.();
@@ -114,14 +114,20 @@ export class TransferQueue {
     this.scheduleJobs();
   }
 
-  /** Returns the ids of the new transfers. `origin` is needed only while the session is disconnected. */
+  /**
+   * Returns the ids of the new transfers. `origin` is needed only while the session is disconnected.
+   * Throws a ConnError, and adds nothing, if the queue would be too long to survive a restart.
+   */
   enqueue(request: TransferRequest, origin?: TransferOrigin): string[] {
     const knownOrigin = origin ?? this.connections.get(request.sessionId);
     if (!knownOrigin) throw new Error(`No connection or origin for sessionId ${request.sessionId}`);
-    const transfers = createTransfers(request, knownOrigin);
-    for (const transfer of transfers) this.jobs.set(transfer.id, new Job(transfer));
+    const newJobs = createTransfers(request, knownOrigin).map((transfer) => new Job(transfer));
+    if (!fitsStoredQueue([...this.jobs.values(), ...newJobs].map((job) => job.getStored()))) {
+      throw new ConnError('PROTOCOL', 'The queue is full — select fewer items, or their folder', '');
+    }
+    for (const job of newJobs) this.jobs.set(job.transfer.id, job);
     this.scheduleJobs();
-    return transfers.map(({ id }) => id);
+    return newJobs.map((job) => job.transfer.id);
   }
 
   pause(ids: readonly string[]): void {
@@ -197,6 +203,12 @@ export class TransferQueue {
     }
     for (const cleanup of cleanups) this.cleaner.addCleanup(cleanup);
     this.scheduleJobs();
+  }
+
+  /** The names of partial files are unique, so a host key that was replaced since does not matter. */
+  private findCleanupFileSystem(server: ServerIdentity | null): FileSystem | undefined {
+    if (!server) return this.options.localFileSystem;
+    return [...this.connections.values()].find((other) => isSameEndpoint(other.server, server))?.fileSystem;
   }
 
   private getRunningJobs(): Job[] {

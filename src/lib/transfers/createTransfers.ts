@@ -13,6 +13,8 @@ import type { ServerIdentity, Transfer, TransferDirection } from './Transfer';
 const MIN_GROUP_SIZE = 10;
 const MAX_GROUP_SIZE = 5000;
 const MAX_GROUPED_FILE_BYTES = 1024 * 1024;
+/** A larger selection is grouped whatever its files weigh, because a group stores only their names. */
+const MAX_UNGROUPED_COUNT = 1000;
 
 export interface TransferRequest {
   sessionId: string;
@@ -29,13 +31,14 @@ export interface TransferOrigin {
 
 function splitSelection(entries: readonly FileEntry[]): FileEntry[][] {
   const directoryPath = getParentPath(entries[0]?.path ?? '/');
-  const smallFiles = entries.filter(
+  const maxFileBytes = entries.length > MAX_UNGROUPED_COUNT ? Infinity : MAX_GROUPED_FILE_BYTES;
+  const files = entries.filter(
     ({ kind, size, path }) =>
-      kind === 'file' && size <= MAX_GROUPED_FILE_BYTES && getParentPath(path) === directoryPath,
+      kind === 'file' && size <= maxFileBytes && getParentPath(path) === directoryPath,
   );
   const groups: FileEntry[][] = [];
-  for (let index = 0; smallFiles.length - index >= MIN_GROUP_SIZE; index += MAX_GROUP_SIZE) {
-    groups.push(smallFiles.slice(index, index + MAX_GROUP_SIZE));
+  for (let index = 0; files.length - index >= MIN_GROUP_SIZE; index += MAX_GROUP_SIZE) {
+    groups.push(files.slice(index, index + MAX_GROUP_SIZE));
   }
   const groupedEntries = new Set(groups.flat());
   return [...groups, ...entries.filter((entry) => !groupedEntries.has(entry)).map((entry) => [entry])];

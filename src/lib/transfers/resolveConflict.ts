@@ -1,6 +1,7 @@
 import { createFileContent, startsWithContent } from '../files/content';
 import { isEntryError } from '../files/entryLookup';
 import type { FileEntry } from '../files/FileSystem';
+import type { PendingItem } from './Journal';
 import type { RunContext } from './RunContext';
 import type { ConflictResolution } from './Transfer';
 
@@ -19,16 +20,18 @@ export async function resolveConflict(
 
 /**
  * Returns whether `destination` is a copy of `source` that an earlier run finished but could not record.
- * Such a file must cause neither a question nor a renamed duplicate.
+ * Such a file must cause no question, no renamed duplicate and no "skipped" note.
  */
 export async function isEarlierCopy(
   context: RunContext,
   source: FileEntry,
   destination: FileEntry,
+  { partial }: PendingItem,
 ): Promise<boolean> {
   if (!context.isResumed || destination.kind !== 'file' || destination.size !== source.size) return false;
   const policy = context.getConflictPolicy();
-  if (policy === 'overwrite' || policy === 'skip') return false;
+  // A comparison costs as much as a copy. It is pointless for a file that is to be skipped, unless it was begun.
+  if (policy === 'overwrite' || (policy === 'skip' && !partial)) return false;
   const sourceContent = createFileContent(context.source, source.path, source.size);
   const destinationContent = createFileContent(context.destination, destination.path, destination.size);
   try {

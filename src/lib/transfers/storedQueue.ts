@@ -5,8 +5,10 @@ import { checkpointSchema } from './Journal';
 import { cleanupSchema } from './PartialCleaner';
 import { canPause, transferSchema } from './Transfer';
 
-/** AsyncStorage on Android holds about 2 MB in a row. */
-const MAX_STORED_CHARACTERS = 1_200_000;
+/** AsyncStorage on Android cannot read a row of more than 2 MiB. */
+const MAX_STORED_BYTES = 1_900_000;
+/** The rest of the row is for the errors, notes and checkpoints that the transfers gain as they run. */
+const MAX_QUEUED_BYTES = 1_200_000;
 const MAX_STORED_HISTORY_COUNT = 100;
 
 const storedTransferSchema = z.object({ transfer: transferSchema, checkpoint: checkpointSchema.nullable() });
@@ -35,30 +37,59 @@ export function interruptTransfer({ transfer, checkpoint }: StoredTransfer): Sto
   };
 }
 
-const sizesByTransfer = new WeakMap<object, number>();
+const byteCounts = new WeakMap<object, number>();
 
-function getStoredSize(stored: StoredTransfer): number {
-  const size = sizesByTransfer.get(stored) ?? JSON.stringify(stored).length;
-  sizesByTransfer.set(stored, size);
-  return size;
+/** Includes the comma that follows a record in its array. The records must be immutable. */
+function countBytes(records: readonly object[]): number {
+  return records.reduce<number>((sum, record) => {
+    const byteCount = byteCounts.get(record) ?? new TextEncoder().encode(JSON.stringify(record)).length + 1;
+    byteCounts.set(record, byteCount);
+    return sum + byteCount;
+  }, 0);
 }
 
-/** Keeps what fits: first the transfers that have started, then those that wait, then recent history. */
+function canContinue({ checkpoint }: StoredTransfer): boolean {
+  return checkpoint !== null;
+}
+
+/** Returns whether those of `transfers` that are neither completed nor cancelled can all be stored. */
+export function fitsStoredQueue(transfers: readonly StoredTransfer[]): boolean {
+  return countBytes(transfers.filter(canContinue)) <= MAX_QUEUED_BYTES;
+}
+
+/** Omits the notes and the progress. A resumed run then examines every file again. */
+function condenseTransfer({ transfer, checkpoint }: StoredTransfer): StoredTransfer {
+  const noProgress = { lastStartedPath: null, settledChecksum: 0, pendingItems: [], isStale: true };
+  return { transfer: { ...transfer, notes: [] }, checkpoint: checkpoint && { ...checkpoint, ...noProgress } };
+}
+
+/** Keeps every transfer that can continue, if necessary condensed. Clean-ups and history get the rest. */
 export function limitStoredQueue({ transfers, cleanups }: StoredQueue): StoredQueue {
-  const history = transfers.filter(({ checkpoint }) => checkpoint === null);
-  history.sort((first, second) => (second.transfer.finishedAt ?? 0) - (first.transfer.finishedAt ?? 0));
-  const candidates = [
-    ...transfers.filter(({ checkpoint }) => checkpoint && checkpoint.nextPartialIndex > 0),
-    ...transfers.filter(({ checkpoint }) => checkpoint?.nextPartialIndex === 0),
-    ...history.slice(0, MAX_STORED_HISTORY_COUNT),
-  ];
-  const keptTransfers = new Set<StoredTransfer>();
-  let remainingSize = MAX_STORED_CHARACTERS - JSON.stringify(cleanups).length;
-  for (const stored of candidates) {
-    const size = getStoredSize(stored);
-    if (size > remainingSize) continue;
-    remainingSize -= size;
-    keptTransfers.add(stored);
+  const unfinished = transfers.filter(canContinue);
+  const keptTransfers = new Map(unfinished.map((stored) => [stored, stored]));
+  let freeBytes = MAX_STORED_BYTES - countBytes(unfinished);
+  if (freeBytes < 0) unfinished.sort((first, second) => countBytes([second]) - countBytes([first]));
+  for (const stored of unfinished) {
+    if (freeBytes >= 0) break;
+    const condensed = condenseTransfer(stored);
+    keptTransfers.set(stored, condensed);
+    freeBytes += countBytes([stored]) - countBytes([condensed]);
   }
-  return { transfers: transfers.filter((stored) => keptTransfers.has(stored)), cleanups };
+
+  function reserveBytes(record: object): boolean {
+    const hasRoom = countBytes([record]) <= freeBytes;
+    if (hasRoom) freeBytes -= countBytes([record]);
+    return hasRoom;
+  }
+
+  const keptCleanups = cleanups.filter(reserveBytes);
+  const history = transfers.filter((stored) => !canContinue(stored));
+  history.sort((first, second) => (second.transfer.finishedAt ?? 0) - (first.transfer.finishedAt ?? 0));
+  for (const stored of history.slice(0, MAX_STORED_HISTORY_COUNT).filter(reserveBytes)) {
+    keptTransfers.set(stored, stored);
+  }
+  return {
+    transfers: transfers.flatMap((stored) => keptTransfers.get(stored) ?? []),
+    cleanups: keptCleanups,
+  };
 }

@@ -10,6 +10,7 @@ import type { Transfer, TransferDirection } from '../../../src/lib/transfers/Tra
 import { TransferQueue } from '../../../src/lib/transfers/TransferQueue';
 import { createNodeLocalFileSystem, type NodeLocalFileSystem } from '../createNodeLocalFileSystem';
 import { createConnectOptions, createProfile } from '../servers/connectTransport';
+import type { LinkShape } from '../servers/createShapedPipe';
 import { findProgram } from '../servers/programs';
 import { startLinkProxy, type LinkProxy } from '../servers/startLinkProxy';
 import { startOpenSshServer } from '../servers/startOpenSshServer';
@@ -130,7 +131,10 @@ export function getUnprivilegedSftpCommand(...args: string[]): string {
 }
 
 /** Registers a server for the enclosing `describe`. Returns a function that makes a connected fixture. */
-export function setUpSshdFixtures(startServer: () => Promise<TestServer> = startOpenSshServer) {
+export function setUpSshdFixtures(
+  startServer: () => Promise<TestServer> = startOpenSshServer,
+  linkShape?: LinkShape,
+) {
   let server: TestServer;
   const fixtures: SshdFixture[] = [];
 
@@ -152,7 +156,7 @@ export function setUpSshdFixtures(startServer: () => Promise<TestServer> = start
     const fixture = new SshdFixture(
       direction,
       server,
-      await startLinkProxy(server.port),
+      await startLinkProxy(server.port, linkShape),
       createNodeLocalFileSystem(localPath),
       new DiskSide(localPath, '/documents'),
       new DiskSide(remotePath, remotePath),

@@ -24,6 +24,7 @@ function resetServer() {
   server = new FakeServer();
   tree = server.tree;
   tree.addFile(PATH, OLD_TEXT);
+  tree.addDirectory('/tmp', { mode: 0o555 });
 }
 
 async function saveNewText(intercept: Interceptor = (_call, proceed) => proceed(), path = PATH) {
@@ -36,7 +37,7 @@ function getNode(path: string) {
 }
 
 function listOtherFiles() {
-  const paths = ['/srv', server.homePath].flatMap((path) =>
+  const paths = ['/srv', server.homePath, '/tmp'].flatMap((path) =>
     tree.listNames(path).map((name) => `${path}/${name}`),
   );
   return paths.filter((path) => path !== PATH);
@@ -46,6 +47,10 @@ const LAYOUTS = {
   'an ordinary file': () => {},
   'a file of another owner': () => tree.addFile(PATH, OLD_TEXT, { owner: ROOT_ACCOUNT, mode: 0o666 }),
   'a file in a read-only directory': () => tree.addDirectory('/srv', { mode: 0o555 }),
+  'a file of an account with a read-only home': () => {
+    for (const path of ['/srv', server.homePath]) tree.addDirectory(path, { mode: 0o555 });
+    tree.addDirectory('/tmp', { mode: 0o777 });
+  },
   'a file with no writable directory at all': () => {
     for (const path of ['/srv', server.homePath]) tree.addDirectory(path, { mode: 0o555 });
   },

@@ -84,6 +84,15 @@ describe.each(DIRECTIONS)('a directory %s', (direction) => {
     expect(fixture.destination.listPaths()).toEqual(['site/']);
   });
 
+  it('copies a file whose name only resembles that of a partial file', async () => {
+    const fixture = await createQueueFixture(direction);
+    fixture.source.addFile('site/.twinport-notes.part');
+
+    await fixture.runTransfer('site');
+
+    expect(fixture.destination.hashTree()).toEqual(fixture.source.hashTree());
+  });
+
   it('delivers to a directory that cannot be listed', async () => {
     const fixture = await createQueueFixture(direction);
     fixture.source.addFile('inbox/a');

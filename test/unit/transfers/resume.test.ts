@@ -13,8 +13,13 @@ import {
 const CHUNK_BYTES = 256 * KIB;
 
 /** Starts a 2 MiB file, which stalls halfway. */
-async function startHalfway(direction: TransferDirection, settings?: Partial<TransferSettings>) {
+async function startHalfway(
+  direction: TransferDirection,
+  settings?: Partial<TransferSettings>,
+  existingName?: string,
+) {
   const fixture = await createQueueFixture(direction, settings);
+  if (existingName) fixture.destination.addFile(existingName);
   const file = fixture.source.addFile('a.bin', createBytes(2 * MIB), { modifiedAt: 1000 });
   fixture.server.holdStreams(MIB);
   const [id] = await fixture.enqueue('a.bin');
@@ -83,6 +88,19 @@ describe.each(DIRECTIONS)('resuming the %s', (direction) => {
     expect(fixture.destination.listPaths('site/')).toEqual(createNames(300).map((name) => `site/${name}`));
   });
 
+  it("leaves the user's files and those of other transfers alone in that search", async () => {
+    const { fixture, earlyQueue, id } = await startDirectory(direction);
+    const paths = ['site/.twinport-0123456789ab-0.part', 'site/file-00001.txt.twinport-backup'];
+    for (const path of paths) fixture.destination.addFile(path);
+    fixture.restartApp(earlyQueue);
+
+    fixture.queue.cancel([id]);
+    await fixture.connect();
+    await fixture.queue.waitUntilIdle();
+
+    expect(fixture.destination.listPaths()).toEqual(expect.arrayContaining(paths));
+  });
+
   it('stores a checkpoint whose size does not depend on the number of files', async () => {
     const { fixture } = await startDirectory(direction);
     expect(JSON.stringify(fixture.saveQueue()).length).toBeLessThan(1500);
@@ -102,6 +120,31 @@ describe.each(DIRECTIONS)('resuming the %s', (direction) => {
     await fixture.resumeTransfer(id!);
 
     expect(fixture.destination.hashTree()).toEqual(fixture.source.hashTree());
+  });
+
+  it('does not overwrite a file that took its numbered name during the pause', async () => {
+    const { fixture, id } = await startHalfway(direction, { conflictPolicy: 'rename' }, 'a.bin');
+    fixture.queue.pause([id]);
+    fixture.destination.addFile('a (1).bin', 'written meanwhile');
+    fixture.queue.updateSettings({ maxConcurrent: 2, conflictPolicy: 'overwrite' });
+
+    await fixture.resumeTransfer(id);
+
+    expect(fixture.destination.hashFile('a (2).bin')).toBe(fixture.source.hashFile('a.bin'));
+    expect(fixture.destination.readText('a (1).bin')).toBe('written meanwhile');
+  });
+
+  it('does not report its own file as skipped if the reply to its rename was lost', async () => {
+    const { fixture, id } = await startHalfway(direction, { conflictPolicy: 'skip' });
+    fixture.destination.intercept = async ({ method }, proceed) => {
+      const result = await proceed();
+      if (method === 'rename') throw new ConnError('NETWORK_LOST', 'Connection lost', '');
+      return result;
+    };
+    fixture.server.releaseStreams();
+    await fixture.queue.waitUntilIdle();
+
+    expect(await fixture.resumeTransfer(id)).toMatchObject({ status: 'completed', notes: [] });
   });
 
   it('asks if the destination appeared during the pause', async () => {
@@ -276,6 +319,18 @@ describe('partial files', () => {
       expect(fixture.saveQueue().cleanups).toEqual([]);
     },
   );
+
+  it('are removed by a retry after the host key was replaced', async () => {
+    const { fixture, id } = await startHalfway('upload');
+    fixture.server.dropConnections();
+    fixture.server.releaseStreams();
+    await fixture.connect({ ...SERVER, hostKeyFingerprint: 'SHA256:second' });
+
+    fixture.queue.retry([id]);
+    await fixture.queue.waitUntilIdle();
+
+    expect(fixture.destination.listPaths()).toEqual(['a.bin']);
+  });
 
   it('are not looked for on another server', async () => {
     const { fixture, id } = await startHalfway('upload');
