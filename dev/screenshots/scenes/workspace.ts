@@ -235,7 +235,7 @@ export const scenes: Scene[] = [
     name: 'viewer-denied',
     prepare: runSteps(viewFile('~/odd-names/unreadable.key'), waitForText('Try again')),
   },
-  { name: 'editor', prepare: runSteps(viewFile('config/nginx.conf'), 'Edit') },
+  { name: 'editor', isMain: true, prepare: runSteps(viewFile('config/nginx.conf'), 'Edit') },
   { name: 'editor-discard', prepare: runSteps(...editScript, 'Stop editing') },
   {
     name: 'editor-changed',

@@ -28,7 +28,10 @@ const REFUSALS = {
   },
 };
 
-function TextContent({ file: { document } }: { file: TextFile }): ReactElement {
+function TextContent({
+  file: { document },
+  onScrollText,
+}: { file: TextFile } & Pick<FileContentProps, 'onScrollText'>): ReactElement {
   const { text, readOnlyReason } = document;
   if (text === '') {
     return (
@@ -46,7 +49,7 @@ function TextContent({ file: { document } }: { file: TextFile }): ReactElement {
           style={styles.banner}
         />
       )}
-      <TextLines text={text} isTail={readOnlyReason === 'truncated'} />
+      <TextLines text={text} isTail={readOnlyReason === 'truncated'} onScroll={onScrollText} />
     </>
   );
 }
@@ -56,10 +59,12 @@ interface FileContentProps {
   name: string;
   /** What to do with a file that cannot be shown. */
   fallbackAction: { label: string; onPress: () => void };
+  /** Receives the index in the text at which the top row starts. */
+  onScrollText: (textOffset: number) => void;
 }
 
-export function FileContent({ file, name, fallbackAction }: FileContentProps): ReactElement {
-  if (file.type === 'text') return <TextContent file={file} />;
+export function FileContent({ file, name, fallbackAction, onScrollText }: FileContentProps): ReactElement {
+  if (file.type === 'text') return <TextContent file={file} onScrollText={onScrollText} />;
   if (file.type === 'image') return <ImageView dataUri={file.dataUri} name={name} />;
   return (
     <EmptyState icon="file" {...REFUSALS[file.type]}>

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { ReconnectBanner } from '@/components/session/ReconnectBanner';
@@ -45,14 +45,17 @@ export function FileViewerScreen({ route }: RootScreenProps<'FileViewer'>): Reac
   const [workspace] = useState(() => workspaces.getState().getWorkspace(sessionId));
   const location = { workspace, side, path };
   const { file, error, setFile, reloadFile } = useViewedFile(location, session?.state === 'connected');
-  const [isEditing, setIsEditing] = useState(false);
+  const scrollOffsetRef = useRef(0);
+  // The editor is open while this is not null.
+  const [caretOffset, setCaretOffset] = useState<number | null>(null);
   const name = escapeControlCharacters(getBaseName(path));
+  const origin = session?.profile.name ?? 'This device';
   const exportLabel = side === 'local' ? 'Share' : 'Download';
   const banner = session && <ReconnectBanner session={session} style={styles.banner} />;
 
   function closeEditor(savedFile?: ViewedFile): void {
     if (savedFile) setFile(savedFile);
-    setIsEditing(false);
+    setCaretOffset(null);
   }
 
   /** Hands the file to something that can open it: another app, or first this device. */
@@ -65,10 +68,18 @@ export function FileViewerScreen({ route }: RootScreenProps<'FileViewer'>): Reac
     }
   }
 
-  if (isEditing && file?.type === 'text') {
+  if (caretOffset !== null && file?.type === 'text') {
     return (
       <Screen isFullWidth>
-        <TextEditor location={location} name={name} file={file} banner={banner} onClose={closeEditor} />
+        <TextEditor
+          location={location}
+          name={name}
+          origin={origin}
+          file={file}
+          caretOffset={caretOffset}
+          banner={banner}
+          onClose={closeEditor}
+        />
       </Screen>
     );
   }
@@ -89,13 +100,18 @@ export function FileViewerScreen({ route }: RootScreenProps<'FileViewer'>): Reac
     <Screen isFullWidth>
       <Header
         title={name}
-        subtitle={describeFile(session?.profile.name ?? 'This device', file)}
+        subtitle={describeFile(origin, file)}
         trailing={<MenuButton icon="more" accessibilityLabel="File actions" sections={[menuItems]} />}
       />
       {banner}
       <View style={styles.body}>
         {file && (
-          <FileContent file={file} name={name} fallbackAction={{ label: exportLabel, onPress: exportFile }} />
+          <FileContent
+            file={file}
+            name={name}
+            fallbackAction={{ label: exportLabel, onPress: exportFile }}
+            onScrollText={(textOffset) => (scrollOffsetRef.current = textOffset)}
+          />
         )}
         {error && (
           <EmptyState
@@ -116,7 +132,7 @@ export function FileViewerScreen({ route }: RootScreenProps<'FileViewer'>): Reac
         <Button
           label="Edit"
           icon="edit"
-          onPress={() => setIsEditing(true)}
+          onPress={() => setCaretOffset(scrollOffsetRef.current)}
           style={[styles.editButton, { bottom: bottomInset + spacing.gap }]}
         />
       )}

@@ -1,6 +1,6 @@
 import { usePreventRemove } from '@react-navigation/native';
-import { type ReactElement, type ReactNode, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
+import { StyleSheet, type TextInput } from 'react-native';
 import { useReanimatedKeyboardAnimation } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
@@ -52,29 +52,48 @@ const CHANGE_WARNINGS = {
 interface TextEditorProps {
   location: FileLocation;
   name: string;
+  /** The name of the server, or of this device. */
+  origin: string;
   file: TextFile;
+  /** The initial position of the caret in the text. */
+  caretOffset: number;
   /** Shown under the header. */
   banner: ReactNode;
   /** `savedFile` is absent if the edit was discarded. */
   onClose: (savedFile?: ViewedFile) => void;
 }
 
-export function TextEditor({ location, name, file, banner, onClose }: TextEditorProps): ReactElement {
+export function TextEditor({
+  location,
+  name,
+  origin,
+  file,
+  caretOffset,
+  banner,
+  onClose,
+}: TextEditorProps): ReactElement {
   const { workspace, side, path } = location;
   const { dialogs, toasts } = useStores();
   const formatMessage = useMessageText();
   const copyText = useCopyText();
   const [text, setText] = useState(file.document.text);
+  const inputRef = useRef<TextInput>(null);
+  // Controlled only until the first focus.
+  const [selection, setSelection] = useState<{ start: number } | undefined>({
+    start: Math.min(caretOffset, file.document.text.length),
+  });
   const [isSaving, setIsSaving] = useState(false);
   const [saveError, setSaveError] = useState<ConnError>();
   const isEdited = text !== file.document.text;
-  const editStatus = isEdited ? 'Edited' : 'Editing';
   const bottomInset = useBottomInset();
   const { height: keyboardOffset } = useReanimatedKeyboardAnimation();
   // `keyboardOffset` is negative while the keyboard is open.
   const keyboardStyle = useAnimatedStyle(() => ({
     paddingBottom: Math.max(bottomInset, -keyboardOffset.get()),
   }));
+
+  // Unlike `autoFocus`, this follows the initial selection, so the input scrolls to the caret.
+  useEffect(() => inputRef.current?.focus(), []);
 
   // Going back leaves the editor for the viewer, not the screen.
   usePreventRemove(true, stopEditing);
@@ -110,7 +129,7 @@ export function TextEditor({ location, name, file, banner, onClose }: TextEditor
     <Animated.View style={[styles.editor, keyboardStyle]}>
       <Header
         title={name}
-        subtitle={isSaving ? 'Saving…' : editStatus}
+        subtitle={`${origin} · ${isEdited ? 'Edited' : 'Editing'}`}
         leading={
           <IconButton
             icon="close"
@@ -119,15 +138,7 @@ export function TextEditor({ location, name, file, banner, onClose }: TextEditor
             onPress={stopEditing}
           />
         }
-        trailing={
-          <IconButton
-            icon="check"
-            accessibilityLabel="Save"
-            variant="primary"
-            isDisabled={!isEdited || isSaving}
-            onPress={saveText}
-          />
-        }
+        action={{ label: 'Save', isDisabled: !isEdited, isBusy: isSaving, onPress: saveText }}
       />
       {banner}
       {saveError && (
@@ -147,13 +158,15 @@ export function TextEditor({ location, name, file, banner, onClose }: TextEditor
         </Banner>
       )}
       <Input
+        ref={inputRef}
         aria-label="File content"
         isMono
         multiline
         // On iOS, only this keyboard leaves quotes and dashes as they are typed.
         keyboardType="ascii-capable"
         smartInsertDelete={false}
-        autoFocus={file.document.text === ''}
+        selection={selection}
+        onFocus={() => setSelection(undefined)}
         readOnly={isSaving}
         defaultValue={file.document.text}
         onChangeText={setText}

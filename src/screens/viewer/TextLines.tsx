@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import { type ReactElement, useMemo } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, useMemo, useRef } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
@@ -20,26 +20,35 @@ interface Row {
   /** Null for the continuation of a long line. */
   lineNumber: number | null;
   text: string;
+  /** The index of `text` in the whole text. */
+  offset: number;
 }
 
 function splitRows(text: string): Row[] {
   const lines = (text.endsWith('\n') ? text.slice(0, -1) : text).split('\n');
-  return lines.flatMap((line, lineIndex) => {
+  const rows: Row[] = [];
+  let offset = 0;
+  lines.forEach((line, lineIndex) => {
     const parts = line.length > MAX_UNSPLIT_LENGTH ? (line.match(ROW_TEXT) ?? []) : [line];
-    return parts.map((part, partIndex) => ({
-      lineNumber: partIndex === 0 ? lineIndex + 1 : null,
-      text: part,
-    }));
+    parts.forEach((part, partIndex) => {
+      rows.push({ lineNumber: partIndex === 0 ? lineIndex + 1 : null, text: part, offset });
+      offset += part.length;
+    });
+    offset += 1;
   });
+  return rows;
 }
 
 interface TextLinesProps {
   text: string;
   /** The end of a larger file: it starts scrolled to the bottom, and its line numbers are unknown. */
   isTail: boolean;
+  /** Receives the index in `text` at which the top row starts. */
+  onScroll: (textOffset: number) => void;
 }
 
-export function TextLines({ text, isTail }: TextLinesProps): ReactElement {
+export function TextLines({ text, isTail, onScroll }: TextLinesProps): ReactElement {
+  const listRef = useRef<FlashListRef<Row>>(null);
   const rows = useMemo(() => splitRows(text), [text]);
   const paddingBottom = useBottomInset() + (isTail ? spacing.gutter : EDIT_BUTTON_CLEARANCE);
   const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
@@ -47,7 +56,10 @@ export function TextLines({ text, isTail }: TextLinesProps): ReactElement {
 
   return (
     <FlashList
+      ref={listRef}
       data={rows}
+      onLoad={() => onScroll(0)}
+      onScroll={() => onScroll(rows[listRef.current?.getFirstVisibleIndex() ?? 0]?.offset ?? 0)}
       indicatorStyle="white"
       maintainVisibleContentPosition={{ startRenderingFromBottom: isTail }}
       contentContainerStyle={{ paddingTop: spacing.gap, paddingBottom }}
@@ -76,5 +88,5 @@ export function TextLines({ text, isTail }: TextLinesProps): ReactElement {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.gap, paddingHorizontal: spacing.gutter },
   number: { lineHeight: CODE_STYLE.lineHeight },
-  text: { ...CODE_STYLE, flex: 1 },
+  text: { ...CODE_STYLE, flex: 1, minWidth: 0 },
 });

@@ -2,7 +2,7 @@ import type { Page } from 'playwright-core';
 
 import { chooseMenuItem, getElement, openMenu, pressElement } from '../../../dev/browser/actions';
 import { VIEWPORTS } from '../../../dev/browser/viewports';
-import { goToPath, openWorkspace } from '../../../dev/browser/workspaceActions';
+import { goToPath, openFile, openWorkspace } from '../../../dev/browser/workspaceActions';
 import { setUpPreview } from '../../support/browser/setUpPreview';
 
 type Side = 'local' | 'remote';
@@ -115,6 +115,27 @@ it('returns to the same rows after a visit to a subdirectory', async () => {
   await pressElement(page, 'Go to many');
 
   await waitForTopRow(page, 'remote', 'item101');
+});
+
+it('opens the editor at the line that the viewer shows', async () => {
+  const page = await openApp();
+  await page.evaluate(() => {
+    const lines = Array.from({ length: 400 }, (_, index) => `line ${index + 1}`);
+    fakeDevice.network.servers
+      .get('srv.example.test')
+      .tree.addFile('/home/deploy/long.txt', lines.join('\n'));
+  });
+  await openWorkspace(page);
+  await openFile(page, '~/long.txt');
+  await getElement(page, 'line 10').hover();
+  await page.mouse.wheel(0, 4000);
+  await getElement(page, 'line 220').waitFor();
+
+  await pressElement(page, 'Edit');
+  await page.locator('textarea:focus').waitFor();
+  await page.keyboard.type('#');
+
+  expect(await page.getByLabel('File content').inputValue()).toMatch(/^#line (19|20)\d$/m);
 });
 
 it('scrolls, sorts and filters 100,000 entries with a few dozen rows mounted', async () => {
