@@ -8,6 +8,7 @@ import { colors } from '@/constants/theme';
 import { TERMINAL_PAGE_HTML } from '@/generated/terminalPage';
 import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { useAppStore, useServices } from '@/hooks/useApp';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import type { Terminal } from '@/stores/terminalStore';
 
 import { ComposeSheet } from './ComposeSheet';
@@ -16,9 +17,6 @@ import { TerminalHeader } from './TerminalHeader';
 import { ShellBanner, StartupStatus } from './TerminalStatus';
 import { FontSizeBar, SelectionBar } from './ToolBars';
 import { useTerminalPage } from './useTerminalPage';
-
-/** In a lower window, such as a phone in landscape, the keyboard leaves no room for the header. */
-const MIN_HEIGHT_FOR_HEADER = 500;
 
 interface TerminalScreenProps {
   terminal: Terminal;
@@ -39,8 +37,9 @@ export function TerminalScreen({ terminal, isVisible }: TerminalScreenProps): Re
   );
   const { bottom: bottomInset } = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
-  const isWindowLow = width > height && height < MIN_HEIGHT_FOR_HEADER;
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  // On a phone in landscape, the keyboard leaves no room for the header.
+  const isHeaderHidden = useIsShortWindow() && width > height && isKeyboardVisible && isVisible;
   const closeTool = (): void => setOpenTool(null);
 
   function goBack(): void {
@@ -70,7 +69,7 @@ export function TerminalScreen({ terminal, isVisible }: TerminalScreenProps): Re
       style={styles.screen}
     >
       <Screen isFullWidth>
-        {!(isVisible && isWindowLow && isKeyboardVisible) && (
+        {!isHeaderHidden && (
           <TerminalHeader
             session={session}
             terminal={terminal}

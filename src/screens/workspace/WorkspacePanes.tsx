@@ -1,5 +1,5 @@
 import { type ReactElement, useEffect, useState } from 'react';
-import { AppState, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { ReconnectBanner } from '@/components/session/ReconnectBanner';
@@ -14,6 +14,7 @@ import { WorkspaceBar } from './bar/WorkspaceBar';
 import { Pane } from './pane/Pane';
 import { WorkspaceSheet } from './sheets/WorkspaceSheet';
 import { SIDES } from './sides';
+import { useAutoRefresh } from './useAutoRefresh';
 import { type SheetRequest, usePaneController } from './usePaneController';
 import { useWorkspaceBack } from './useWorkspaceBack';
 import { useWorkspaceLayout } from './useWorkspaceLayout';
@@ -47,23 +48,17 @@ export function WorkspacePanes({ session }: { session: Session }): ReactElement 
   const selectingSide = visibleSides.find((side) => isSelecting[side]);
 
   useWorkspaceBack(workspace.panes[selectingSide ?? activeSide]);
+  useAutoRefresh(workspace);
 
-  useEffect(() => {
-    const { local, remote } = workspace.panes;
-    void local.getState().refresh();
-    if (!remote.getState().isLoading) void remote.getState().refresh();
-    // Another app may have changed the local files meanwhile.
-    const subscription = AppState.addEventListener('change', (status) => {
-      if (status === 'active') void local.getState().refresh();
-    });
-    return () => {
-      subscription.remove();
-      for (const pane of [local, remote]) {
-        pane.getState().setSelection(null);
-        pane.getState().setFilterText(null);
+  useEffect(
+    () => () => {
+      for (const side of BOTH_SIDES) {
+        workspace.panes[side].getState().setSelection(null);
+        workspace.panes[side].getState().setFilterText(null);
       }
-    };
-  }, [workspace]);
+    },
+    [workspace],
+  );
 
   return (
     <>

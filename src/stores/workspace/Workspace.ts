@@ -108,9 +108,11 @@ export class Workspace {
     const destinationDirectory = getDestinationPath(otherSide, this.panes[otherSide].getState());
     if (destinationDirectory === null) return this.showToast(`Open a ${otherSide} folder first`, 'error');
     const direction = side === 'local' ? 'upload' : 'download';
-    this.context.transfers
+    const transferIds = this.context.transfers
       .getState()
       .enqueue({ sessionId: this.sessionId, direction, entries, destinationDirectory });
+    // The queue has refused the entries, and has said why.
+    if (transferIds.length === 0) return;
     this.panes[side].getState().setSelection(null);
     const verb = side === 'local' ? 'Uploading' : 'Downloading';
     const isConnected = this.getSession()?.state === 'connected';

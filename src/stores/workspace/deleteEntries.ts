@@ -145,8 +145,11 @@ export async function deleteEntries(context: DeletionContext, entries: FileEntry
     await run.removeEntries(entries, contents);
     toasts.getState().showToast(`Deleted ${formatEntries(entries)}`);
   } catch (error) {
+    const removedText = formatCount(run.removedCount, 'item');
     if (error instanceof CancelledError) {
-      toasts.getState().showToast(`Cancelled · ${formatCount(run.removedCount, 'item')} deleted`, 'info');
+      toasts.getState().showToast(`Cancelled · ${removedText} deleted`, 'info');
+    } else if (run.removedCount > 0) {
+      void dialogs.getState().showError(`Stopped after deleting ${removedText}`, error);
     } else {
       void dialogs.getState().showError(`Could not delete ${formatEntries(entries)}`, error);
     }

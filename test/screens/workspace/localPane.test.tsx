@@ -1,6 +1,6 @@
-import { waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
-import { enterText, findElement, pressElement } from '../../support/app/actions';
+import { enterText, findElement, openTab, pressElement } from '../../support/app/actions';
 import { answerDialog } from '../../support/app/dialogs';
 import {
   chooseEntryAction,
@@ -58,6 +58,21 @@ it('says so if access is lost while the directory is open, and downloads nothing
   await pressElement('Remote');
   await chooseEntryAction('remote.txt', 'Download');
   expect(await findElement('Open a local folder first')).toBeOnTheScreen();
+});
+
+it('shows no files of a directory that was revoked in Settings', async () => {
+  await renderLocalPane(createDeviceWithDirectory().device);
+  for (const name of ['All folders', 'Projects', 'Back']) await pressElement(name);
+  await openTab('Settings');
+  for (const name of [/^Authorised folders/, 'Revoke Projects']) await pressElement(name);
+  await answerDialog('Revoke');
+  await pressElement('Back');
+  await openTab('Connections');
+
+  for (const name of ['web-prod', 'Local']) await pressElement(name);
+
+  await findElement(ACCESS_LOST);
+  expect(screen.queryByText('plan.md')).toBeNull();
 });
 
 it('downloads into Documents while the pane shows the top level', async () => {

@@ -2,10 +2,10 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { ConnError } from '@/lib/errors';
 
-import { findElement, pressElement } from '../../support/app/actions';
+import { enterText, findElement, pressElement } from '../../support/app/actions';
 import { answerDialog } from '../../support/app/dialogs';
 import { renderApp } from '../../support/app/renderApp';
-import { expectRows, HOME, renderWorkspace } from '../../support/app/renderWorkspace';
+import { chooseEntryAction, expectRows, HOME, renderWorkspace } from '../../support/app/renderWorkspace';
 import { TestDevice } from '../../support/app/TestDevice';
 import { renderTerminal } from '../../support/terminal/renderTerminal';
 
@@ -83,5 +83,53 @@ describe('leaving with an open terminal', () => {
     await pressElement('web-prod');
     await pressElement('Back');
     await waitFor(() => expect(screen.queryByTestId('remote-pane')).toBeNull());
+  });
+});
+
+it('shows what changed while the terminal was open', async () => {
+  const { server } = await renderTerminal();
+  server.tree.addFile(`${HOME}/extracted`);
+  await pressElement('Hide terminal');
+  await expectRows('remote', ['extracted']);
+});
+
+it('keeps the panes of two servers apart', async () => {
+  const device = new TestDevice();
+  const otherTree = device.network.addServer('db.example.test').tree;
+  otherTree.addFile(`${HOME}/shared.txt`);
+  device.trustHost('db.example.test');
+  device.addProfile({ name: 'db', host: 'db.example.test' });
+  const { tree } = await renderWorkspace({ 'shared.txt': '' }, { device });
+  await pressElement('Back');
+  await pressElement('db');
+
+  await chooseEntryAction('shared.txt', 'Delete');
+  expect((await answerDialog('Delete')).message).toContain('from db.');
+  await expectRows('remote', []);
+
+  expect([tree.listNames(HOME), otherTree.listNames(HOME)]).toEqual([['shared.txt'], []]);
+});
+
+describe('editing the profile from above the Workspace', () => {
+  async function openProfileEditor() {
+    const app = await renderWorkspace({ 'old.txt': '' });
+    app.server.failure = 'REFUSED';
+    act(() => app.server.dropConnections());
+    for (const name of ['Reconnect', 'Terminal', 'Edit connection']) await pressElement(name);
+    return app;
+  }
+
+  it('drops the rows of the previous host', async () => {
+    await openProfileEditor();
+    await enterText('Host', 'other.example.test');
+    await pressElement('Save');
+    await waitFor(() => expect(screen.queryByText('old.txt', { hidden: true })).toBeNull());
+  });
+
+  it('returns to the list if the profile is deleted', async () => {
+    await openProfileEditor();
+    await pressElement('Delete connection');
+    await answerDialog('Delete');
+    expect(await findElement('No connections yet')).toBeOnTheScreen();
   });
 });

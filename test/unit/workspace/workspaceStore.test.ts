@@ -69,6 +69,17 @@ describe('deletion', () => {
     expect(tree.listNames(HOME)).toEqual([]);
   });
 
+  it('says how much was deleted before a failure', async () => {
+    const { answerDialog, deleteEntries, tree } = await connectWorkspace();
+    tree.onOperation = (operation, path) => {
+      if (operation === 'delete' && path === `${HOME}/logs`) throw new Error('Device or resource busy');
+    };
+    void deleteEntries('logs');
+    await answerDialog();
+    await answerDialog();
+    expect((await answerDialog()).title).toBe('Stopped after deleting 3 items');
+  });
+
   it('deletes nothing if the second confirmation is declined', async () => {
     const { answerDialog, deleteEntries, tree, pane } = await connectWorkspace();
     const deletion = deleteEntries('logs', 'notes.txt');

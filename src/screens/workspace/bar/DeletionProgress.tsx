@@ -5,7 +5,7 @@ import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
-import { colors, spacing } from '@/constants/theme';
+import { colors, MAX_CHROME_FONT_SCALE, spacing } from '@/constants/theme';
 import { formatInteger } from '@/lib/text/format';
 import type { Deletion } from '@/stores/workspace/paneStore';
 
@@ -23,7 +23,7 @@ export function DeletionProgress({
         <Icon name="delete" color="danger" />
       )}
       <View style={styles.status}>
-        <Text variant="label" isTabular>
+        <Text variant="label" isTabular maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}>
           {totalCount === null
             ? `Counting items… ${doneText}`
             : `Deleting ${doneText} of ${formatInteger(totalCount)}`}

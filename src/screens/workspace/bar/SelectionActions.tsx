@@ -5,6 +5,7 @@ import { useStore } from 'zustand';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { sizes, spacing } from '@/constants/theme';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { getOtherSide, getSelectedEntries } from '@/stores/workspace/paneStore';
 import { getDestinationPath } from '@/stores/workspace/Workspace';
 
@@ -21,11 +22,13 @@ export function SelectionActions({ controller }: { controller: PaneController })
   );
   const destinationName = usePathSegments(otherSide, destinationPath).at(-1) ?? '/';
   const { transferLabel, transferIcon } = SIDES[side];
+  const isLargeText = useIsLargeText();
 
   return (
     <View style={styles.actions}>
       <Button
         label={destinationPath === null ? transferLabel : `${transferLabel} to ${destinationName}`}
+        size={isLargeText ? 'small' : undefined}
         icon={transferIcon}
         isDisabled={isEmpty}
         onPress={() => workspace.transferEntries(side, getSelectedEntries(pane.getState()))}

@@ -67,15 +67,13 @@ export const FileRow = memo(function FileRow({ controller, entry }: FileRowProps
         <Icon {...getEntryIcon(category, side)} size={ROW_ICON_SIZE} />
       </View>
     ),
-    trailing: canEnterEntry(entry) ? (
-      <Icon name="chevronRight" size={18} color="textTertiary" />
-    ) : (
-      !isStacked && (
-        <Text variant="footnote" color="textSecondary" isTabular>
-          {sizeText}
-        </Text>
-      )
-    ),
+    trailing: canEnterEntry(entry)
+      ? isSelected === undefined && <Icon name="chevronRight" size={18} color="textTertiary" />
+      : !isStacked && (
+          <Text variant="footnote" color="textSecondary" isTabular>
+            {sizeText}
+          </Text>
+        ),
     children: (
       <>
         <Text
@@ -85,7 +83,7 @@ export const FileRow = memo(function FileRow({ controller, entry }: FileRowProps
         >
           {name}
         </Text>
-        <Text variant="metadata" color="textTertiary" numberOfLines={1}>
+        <Text variant="metadata" color="textTertiary" numberOfLines={isStacked ? 2 : 1}>
           {isStacked && sizeText ? `${sizeText} · ${subtitle}` : subtitle}
         </Text>
       </>

@@ -6,7 +6,7 @@ import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Text } from '@/components/ui/Text';
-import { colors, spacing } from '@/constants/theme';
+import { colors, MAX_CHROME_FONT_SCALE, spacing } from '@/constants/theme';
 import { useMessageText } from '@/hooks/useMessageText';
 import { formatCount } from '@/lib/text/format';
 
@@ -47,7 +47,7 @@ function ListingProgress({ controller }: Pick<PaneProps, 'controller'>): ReactEl
   return (
     <View style={styles.progress}>
       <ActivityIndicator size="small" color={colors.textSecondary} />
-      <Text variant="footnote" color="textSecondary" isTabular>
+      <Text variant="footnote" color="textSecondary" isTabular maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}>
         Loading… {formatCount(receivedCount, 'item')} so far
       </Text>
     </View>
@@ -65,20 +65,19 @@ function PaneBody({ controller, hasTitle, isDisconnected }: PaneProps): ReactEle
   const paddingBottom = useWorkspaceLayout() === 'single' ? barClearance / 2 : 0;
 
   if (side === 'local' && path === '/') return <LocalRootList controller={controller} />;
-  if (!hasListing && isDisconnected) {
-    return (
-      <EmptyState
-        icon="offline"
-        iconColor="warning"
-        title="Not connected"
-        message="Reconnect to see this folder."
-      />
-    );
-  }
-  if (!hasListing && error) {
+  if (!hasListing && (isDisconnected || error)) {
     return (
       <View style={[styles.pane, { paddingBottom }]}>
-        <PaneError controller={controller} path={path} error={error} />
+        {error && !isDisconnected ? (
+          <PaneError controller={controller} path={path} error={error} />
+        ) : (
+          <EmptyState
+            icon="offline"
+            iconColor="warning"
+            title="Not connected"
+            message="Reconnect to see this folder."
+          />
+        )}
       </View>
     );
   }
