@@ -26,6 +26,7 @@ class SourceChangedError extends Error {
   }
 }
 
+/** The file that is about to be replaced is not the version for which the conflict was resolved. */
 class DestinationChangedError extends Error {}
 
 /** Copies one file of a plan: its conflict, its safe write, and a restart if the source changes. */
@@ -65,9 +66,10 @@ export class FileCopy {
     const name = this.pending.decision?.name ?? mappedName;
     const findCurrentEntry = (): Promise<FileEntry | null> =>
       findEntry(this.context.destination, directory.getPath(name));
-    const existing = (await this.restoreEarlierBackup(name)) ? findCurrentEntry() : directory.findEntry(name);
+    const isListingOutdated = await this.restoreEarlierBackup(name);
+    const existing = await (isListingOutdated ? findCurrentEntry() : directory.findEntry(name));
     try {
-      return await this.copyTo(name, await existing);
+      return await this.copyTo(name, existing);
     } catch (error) {
       if (!(error instanceof DestinationChangedError)) throw error;
       this.hasDestinationChanged = true;
@@ -75,15 +77,18 @@ export class FileCopy {
     }
   }
 
-  /** Resolves with whether an earlier run had left the file under its backup name. */
+  /** Resolves with false if no earlier run can have left the file under its backup name. */
   private async restoreEarlierBackup(name: string): Promise<boolean> {
-    const { destination, journal, transfer } = this.context;
-    if (transfer.direction === 'download') return false;
+    const { context, directory } = this;
+    if (context.transfer.direction === 'download') return false;
     const replacedPath = getReplacedPath(this.pending);
-    if (replacedPath) return restoreBackup(destination, replacedPath, { isOwnBackup: true });
     // After a kill, the journal may not know of the replacement.
-    const hasBackup = journal.isStale && (await this.directory.findEntry(getBackupName(name))) !== null;
-    return hasBackup && restoreBackup(destination, this.directory.getPath(name), { isOwnBackup: false });
+    const mayHaveBackup =
+      replacedPath !== null || (context.journal.isStale && (await directory.findEntry(getBackupName(name))));
+    if (!mayHaveBackup) return false;
+    const path = replacedPath ?? directory.getPath(name);
+    await restoreBackup(context.destination, path, { isOwnBackup: replacedPath !== null });
+    return true;
   }
 
   private async copyTo(name: string, existing: FileEntry | null): Promise<string | null> {

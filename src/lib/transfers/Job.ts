@@ -1,6 +1,7 @@
 import type { ConnError } from '../errors';
 import { joinPath } from '../files/paths';
 import { Journal } from './Journal';
+import type { Cleanup } from './PartialCleaner';
 import { NO_NOTES, type RunReport } from './RunReport';
 import type { TransferConnection } from './servers';
 import type { StoredTransfer } from './storedQueue';
@@ -27,6 +28,8 @@ export class Job {
   run: Run | null = null;
   /** The answer that the user applied to all conflicts of the batch. */
   conflictResolution: ConflictResolution | null = null;
+  /** The removal of what the runs before a cancel or a retry left behind. */
+  lastCleanup: Cleanup | null = null;
   private stored: StoredTransfer | null = null;
 
   constructor(

@@ -107,6 +107,10 @@ export class PartialCleaner {
     for (const cleanup of this.cleanups) this.startAttempt(cleanup, this.attempts.get(cleanup));
   }
 
+  getAttempt(cleanup: Cleanup): Promise<void> | undefined {
+    return this.attempts.get(cleanup);
+  }
+
   getAttempts(): Promise<void>[] {
     return [...this.attempts.values()];
   }

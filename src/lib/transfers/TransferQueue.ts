@@ -234,6 +234,7 @@ export class TransferQueue {
   private discardPartialFiles(job: Job): void {
     const cleanup = createCleanup(job.transfer, job.journal);
     if (cleanup) this.cleaner.addCleanup(cleanup, job.run?.done);
+    job.lastCleanup = cleanup ?? job.lastCleanup;
     job.journal = new Journal();
   }
 
@@ -263,7 +264,9 @@ export class TransferQueue {
     const report = new RunReport(transfer, () => this.scheduleProgress());
     const controller = new AbortController();
     const context = this.createRunContext(job, connection, report, controller.signal);
-    const done = runTransfer(context).then(
+    // The clean-up frees space, and may put the old file back under its name.
+    const cleaning = job.lastCleanup && this.cleaner.getAttempt(job.lastCleanup);
+    const done = (cleaning?.then(() => runTransfer(context)) ?? runTransfer(context)).then(
       () => this.finishRun(job, run, null),
       (error: unknown) => this.finishRun(job, run, toConnError(error)),
     );
