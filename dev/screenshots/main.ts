@@ -51,7 +51,7 @@ async function loadScenes(): Promise<Scene[]> {
 async function captureScene(
   browser: Browser,
   url: string,
-  { startOptions = [], prepare }: Scene,
+  { startOptions = [], isErrorExpected, prepare }: Scene,
   { viewport, isLargeText }: Display,
   imagePath: string,
 ): Promise<string[]> {
@@ -61,11 +61,12 @@ async function captureScene(
     deviceScaleFactor: 2,
   });
   page.setDefaultTimeout(ACTION_TIMEOUT_MS);
-  await prepare?.(page).catch((error) => errors.push(getErrorMessage(error)));
+  const failures = isErrorExpected ? [] : errors;
+  await prepare?.(page).catch((error) => failures.push(getErrorMessage(error)));
   await page.waitForTimeout(ANIMATION_DURATION_MS);
   await page.screenshot({ path: imagePath });
   await page.close();
-  return errors;
+  return failures;
 }
 
 async function captureScenes(): Promise<void> {

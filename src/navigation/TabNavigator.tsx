@@ -31,7 +31,8 @@ function createTabOptions(label: string, icon: IconName, focusedIcon: IconName):
 export function TabNavigator(): ReactElement {
   const { bottom: bottomInset } = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
-  const barHeight = width > height ? LANDSCAPE_TAB_BAR_HEIGHT : TAB_BAR_HEIGHT;
+  const isLandscape = width > height;
+  const barHeight = isLandscape ? LANDSCAPE_TAB_BAR_HEIGHT : TAB_BAR_HEIGHT;
   const transferCount = useUnfinishedTransferCount();
   const transfersLabel = transferCount === 0 ? 'Transfers' : `Transfers, ${transferCount} unfinished`;
   const badge = transferCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : transferCount || undefined;
@@ -46,7 +47,8 @@ export function TabNavigator(): ReactElement {
         tabBarLabelStyle: styles.label,
         // The bar has a fixed height. This is already the default on iOS, which enlarges a held tab instead.
         tabBarAllowFontScaling: false,
-        tabBarBadgeStyle: styles.badge,
+        tabBarLabelPosition: isLandscape ? 'beside-icon' : 'below-icon',
+        tabBarBadgeStyle: [styles.badge, !isLandscape && styles.badgeAboveLabel],
       }}
     >
       <Tab.Screen
@@ -72,4 +74,6 @@ const styles = StyleSheet.create({
   bar: { backgroundColor: colors.tabBar, borderTopColor: colors.separator },
   label: { fontFamily: fonts.medium, fontSize: 11, lineHeight: 15 },
   badge: { backgroundColor: colors.accent, color: colors.onAccent, fontFamily: fonts.semibold, fontSize: 11 },
+  // Anchored at its start, so that a long count grows away from the icon.
+  badgeAboveLabel: { start: '58%', end: 'auto' },
 });

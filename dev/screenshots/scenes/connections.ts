@@ -1,6 +1,13 @@
 import type { Page } from 'playwright-core';
 
-import { chooseMenuItem, getElement, openMenu, openProfile, pressElement } from '../../browser/actions';
+import {
+  chooseMenuItem,
+  getElement,
+  openMenu,
+  openProfile,
+  openTab,
+  pressElement,
+} from '../../browser/actions';
 import type { Scene } from '../Scene';
 
 async function editProfile(page: Page, name: string): Promise<void> {
@@ -108,6 +115,60 @@ export const scenes: Scene[] = [
     prepare: async (page) => {
       await editProfile(page, 'db-replica');
       await pressElement(page, /^Jump host, /);
+    },
+  },
+  {
+    name: 'editor-jump-host-many',
+    startOptions: ['many'],
+    prepare: async (page) => {
+      await editProfile(page, 'db-replica');
+      await pressElement(page, /^Jump host, /);
+      await getElement(page, 'Search jump hosts').fill('node-19');
+    },
+  },
+  {
+    name: 'editor-discard',
+    prepare: async (page) => {
+      await editProfile(page, 'nas');
+      await getElement(page, 'Port').fill('2222');
+      await pressElement(page, 'Close');
+    },
+  },
+  {
+    name: 'jump-host-deleted',
+    prepare: async (page) => {
+      await openMenu(page, /^bastion, /);
+      await chooseMenuItem(page, 'Delete');
+      await page.getByRole('alertdialog').getByText('Delete', { exact: true }).click();
+      await openProfile(page, 'db-replica');
+      await getElement(page, 'Try again').waitFor();
+    },
+  },
+  {
+    name: 'key-unavailable',
+    startOptions: ['secretsFail'],
+    prepare: async (page) => {
+      await openProfile(page, 'web-prod');
+      await getElement(page, 'Try again').waitFor();
+    },
+  },
+  {
+    name: 'quick-connections',
+    prepare: async (page) => {
+      await quickConnect(page, 'deploy@srv.example.test');
+      await pressElement(page, /^phone, /);
+      await getElement(page, 'Save as profile').waitFor();
+      await pressElement(page, 'Back');
+    },
+  },
+  {
+    name: 'recovery',
+    isErrorExpected: true,
+    prepare: async (page) => {
+      // Settings formats its counts while it renders.
+      await page.evaluate(() => Reflect.deleteProperty(Intl.NumberFormat.prototype, 'format'));
+      await openTab(page, 'Settings');
+      await getElement(page, 'Back to Twinport').waitFor();
     },
   },
   {

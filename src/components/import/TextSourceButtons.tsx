@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { useServices } from '@/hooks/useApp';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { getErrorMessage } from '@/lib/errors';
 import { escapeControlCharacters } from '@/lib/text/escapeControlCharacters';
 
@@ -28,6 +29,7 @@ export function TextSourceButtons({
   onError,
 }: TextSourceButtonsProps): ReactElement {
   const services = useServices();
+  const isStacked = useIsLargeText();
 
   async function readFile(): Promise<void> {
     try {
@@ -45,7 +47,11 @@ export function TextSourceButtons({
     else onError('There is no text on the clipboard.');
   }
 
-  const sharedProps = { variant: 'secondary', isDisabled, style: styles.button } as const;
+  const sharedProps = {
+    variant: 'secondary',
+    isDisabled,
+    style: isStacked ? styles.stackedButton : styles.button,
+  } as const;
   return (
     <View style={styles.row}>
       <Button {...sharedProps} label="Choose file" icon="file" onPress={readFile} />
@@ -57,4 +63,5 @@ export function TextSourceButtons({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: 10 },
   button: { flexGrow: 1, flexBasis: 160 },
+  stackedButton: { width: '100%' },
 });

@@ -91,7 +91,13 @@ export function Button({
 }
 
 const styles = StyleSheet.create({
-  button: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', borderRadius: radii.pill },
+  button: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+  },
   large: { minHeight: 48, gap: spacing.small, paddingHorizontal: 20, paddingVertical: spacing.small },
   small: { minHeight: 36, gap: 6, paddingHorizontal: spacing.gutter, paddingVertical: spacing.tiny },
   label: { flexShrink: 1 },

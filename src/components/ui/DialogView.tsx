@@ -2,6 +2,8 @@ import type { ReactElement } from 'react';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 
 import { colors, radii, spacing } from '@/constants/theme';
+import { useDoubleTapGuard } from '@/hooks/useDoubleTapGuard';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import type { Dialog } from '@/stores/dialogStore';
 
 import { Button } from './Button';
@@ -15,8 +17,11 @@ export function DialogView({
   cancelLabel = 'Cancel',
   respond,
 }: Dialog): ReactElement {
+  const isDoubleTap = useDoubleTapGuard();
+  // The label of a small button does not reach the largest text sizes.
+  const buttonSize = useIsLargeText() ? 'large' : 'small';
   const cancel = (): void => respond(null);
-  const cancelButton = <Button label={cancelLabel} variant="plain" size="small" onPress={cancel} />;
+  const cancelButton = <Button label={cancelLabel} variant="plain" size={buttonSize} onPress={cancel} />;
   const isStacked = choices.length > 1;
 
   return (
@@ -27,7 +32,7 @@ export function DialogView({
       animationType="fade"
       onRequestClose={cancel}
     >
-      <View style={styles.overlay}>
+      <View onStartShouldSetResponderCapture={isDoubleTap} style={styles.overlay}>
         <Pressable accessible={false} focusable={false} onPress={cancel} style={StyleSheet.absoluteFill} />
         <View role="alertdialog" aria-label={title} style={styles.card}>
           <ScrollView contentContainerStyle={styles.texts}>
@@ -47,7 +52,7 @@ export function DialogView({
                 key={value}
                 label={label}
                 variant={isDestructive ? 'plainDanger' : 'plain'}
-                size="small"
+                size={buttonSize}
                 onPress={() => respond(value)}
               />
             ))}

@@ -100,7 +100,7 @@ export function FormPicker({
 const styles = StyleSheet.create({
   field: { paddingHorizontal: spacing.gutter },
   sideBySide: { flexDirection: 'row', alignItems: 'center', gap: spacing.small },
-  stacked: { paddingTop: spacing.small },
+  stacked: { paddingTop: spacing.small, paddingBottom: spacing.tiny },
   label: { width: 104 },
   control: { minHeight: sizes.formRow, flexDirection: 'row', alignItems: 'center', gap: spacing.small },
   fill: { flex: 1 },

@@ -3,11 +3,15 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { MAX_CHROME_FONT_SCALE, spacing } from '@/constants/theme';
+import { useDoubleTapGuard } from '@/hooks/useDoubleTapGuard';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 
+import { Button, type ButtonProps } from './Button';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
-const NARROW_WINDOW_WIDTH = 350;
+/** The width of an action's button at the default text size. */
+const ACTION_WIDTH = 78;
 
 interface LargeTitleHeaderProps {
   title: string;
@@ -17,7 +21,7 @@ interface LargeTitleHeaderProps {
 
 /** The header of a tab. */
 export function LargeTitleHeader({ title, children }: LargeTitleHeaderProps): ReactElement {
-  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
+  const isNarrow = useIsNarrowWindow();
   return (
     <View style={[styles.bar, styles.largeBar]}>
       <Text
@@ -25,7 +29,7 @@ export function LargeTitleHeader({ title, children }: LargeTitleHeaderProps): Re
         variant="screenTitle"
         numberOfLines={1}
         adjustsFontSizeToFit
-        maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
+        maxFontSizeMultiplier={isNarrow ? 1 : MAX_CHROME_FONT_SCALE}
         style={[styles.largeTitle, isNarrow && styles.narrowTitle]}
       >
         {title}
@@ -48,12 +52,24 @@ interface HeaderProps {
   /** Defaults to a BackButton. */
   leading?: ReactNode;
   trailing?: ReactNode;
+  /** A text button after `trailing`. The title gives way to it. */
+  action?: Pick<ButtonProps, 'label' | 'isDisabled' | 'isBusy' | 'onPress'>;
 }
 
 /** The header of a pushed screen: a centred title between two slots. */
-export function Header({ title, subtitle, leading = <BackButton />, trailing }: HeaderProps): ReactElement {
+export function Header({
+  title,
+  subtitle,
+  leading = <BackButton />,
+  trailing,
+  action,
+}: HeaderProps): ReactElement {
+  const actionWidth = ACTION_WIDTH * Math.min(useWindowDimensions().fontScale, MAX_CHROME_FONT_SCALE);
+  const maxTitleScale = useIsNarrowWindow() ? 1 : MAX_CHROME_FONT_SCALE;
+  // The steps of a flow have their buttons in the same position.
+  const isDoubleTap = useDoubleTapGuard();
   return (
-    <View style={styles.bar}>
+    <View onStartShouldSetResponderCapture={isDoubleTap} style={styles.bar}>
       <View style={styles.slot}>{leading}</View>
       <View style={styles.titles}>
         <Text
@@ -61,7 +77,7 @@ export function Header({ title, subtitle, leading = <BackButton />, trailing }: 
           variant="headline"
           numberOfLines={1}
           ellipsizeMode="middle"
-          maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
+          maxFontSizeMultiplier={maxTitleScale}
           style={styles.title}
         >
           {title}
@@ -71,7 +87,7 @@ export function Header({ title, subtitle, leading = <BackButton />, trailing }: 
             variant="metadata"
             color="textSecondary"
             numberOfLines={1}
-            maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
+            maxFontSizeMultiplier={maxTitleScale}
             style={styles.title}
           >
             {subtitle}
@@ -80,7 +96,10 @@ export function Header({ title, subtitle, leading = <BackButton />, trailing }: 
           subtitle
         )}
       </View>
-      <View style={[styles.slot, styles.trailingSlot]}>{trailing}</View>
+      <View style={[styles.slot, styles.trailingSlot, action && { minWidth: actionWidth }]}>
+        {trailing}
+        {action && <Button {...action} size="small" />}
+      </View>
     </View>
   );
 }
@@ -99,6 +118,6 @@ const styles = StyleSheet.create({
   // Equal flexible slots centre the title whatever their content.
   slot: { flex: 1, minWidth: 40, flexDirection: 'row', alignItems: 'center', gap: spacing.small },
   trailingSlot: { justifyContent: 'flex-end' },
-  titles: { maxWidth: '54%', alignItems: 'center' },
+  titles: { flexShrink: 1, maxWidth: '54%', alignItems: 'center' },
   title: { maxWidth: '100%' },
 });

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { IconName } from '@/constants/icons';
 import { type ColorName, spacing } from '@/constants/theme';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 
 import { IconTile } from './IconTile';
@@ -28,11 +29,12 @@ export function Hero({
   message,
 }: HeroProps): ReactElement {
   const isShortWindow = useIsShortWindow();
+  const isLargeText = useIsLargeText();
   const picture = illustration ?? (icon && <IconTile icon={icon} color={iconColor} />);
 
   return (
     <View style={styles.hero}>
-      {!!picture && !isShortWindow && <View style={styles.illustration}>{picture}</View>}
+      {!!picture && !isShortWindow && !isLargeText && <View style={styles.illustration}>{picture}</View>}
       <Text role="heading" variant="sheetTitle" color={titleColor} align="center" style={styles.text}>
         {title}
       </Text>

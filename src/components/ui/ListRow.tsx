@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, type PressableProps, StyleSheet, View } from 'react-native';
 
-import { colors, DISABLED_OPACITY, LONG_PRESS_DELAY_MS, sizes, spacing } from '@/constants/theme';
+import { colors, LONG_PRESS_DELAY_MS, sizes, spacing } from '@/constants/theme';
 
 interface ListRowProps extends Omit<PressableProps, 'children' | 'style'> {
   accessibilityLabel: string;
@@ -12,7 +12,6 @@ interface ListRowProps extends Omit<PressableProps, 'children' | 'style'> {
   minHeight?: number;
   /** Tints the row. Also pass `role="checkbox"` and `aria-checked` in selection mode. */
   isHighlighted?: boolean;
-  isDimmed?: boolean;
 }
 
 /** A row of a plain list on black. Its hairline starts at the text. */
@@ -22,7 +21,6 @@ export function ListRow({
   trailing,
   minHeight = sizes.connectionRow,
   isHighlighted,
-  isDimmed,
   ...pressableProps
 }: ListRowProps): ReactElement {
   return (
@@ -30,12 +28,7 @@ export function ListRow({
       role="button"
       delayLongPress={LONG_PRESS_DELAY_MS}
       {...pressableProps}
-      style={({ pressed }) => [
-        styles.row,
-        isHighlighted && styles.highlighted,
-        pressed && styles.pressed,
-        isDimmed && styles.dimmed,
-      ]}
+      style={({ pressed }) => [styles.row, isHighlighted && styles.highlighted, pressed && styles.pressed]}
     >
       {leading}
       <View style={[styles.body, { minHeight }]}>
@@ -67,5 +60,4 @@ const styles = StyleSheet.create({
   texts: { flex: 1 },
   highlighted: { backgroundColor: colors.rowHighlight },
   pressed: { backgroundColor: colors.surface },
-  dimmed: { opacity: DISABLED_OPACITY },
 });

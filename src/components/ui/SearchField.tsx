@@ -51,5 +51,5 @@ const styles = StyleSheet.create({
     paddingRight: 6,
     borderRadius: radii.pill,
   },
-  input: { flex: 1, minHeight: sizes.touchTarget },
+  input: { flex: 1, minHeight: sizes.touchTarget, paddingVertical: spacing.small },
 });

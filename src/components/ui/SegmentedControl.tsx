@@ -10,6 +10,7 @@ import {
   PRESSED_OPACITY,
   radii,
 } from '@/constants/theme';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 
 import { Icon } from './Icon';
 import { useGroupFill } from './SurfaceContext';
@@ -40,6 +41,7 @@ export function SegmentedControl<Value extends string | number>({
   isCompact,
   style,
 }: SegmentedControlProps<Value>): ReactElement {
+  const maxFontScale = useIsNarrowWindow() && !isCompact ? 1 : MAX_CHROME_FONT_SCALE;
   const groupFill = useGroupFill();
   const backgroundColor = isCompact ? colors.background : groupFill;
 
@@ -71,7 +73,7 @@ export function SegmentedControl<Value extends string | number>({
               variant="label"
               color={isSelected ? 'textPrimary' : 'textSecondary'}
               align="center"
-              maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
+              maxFontSizeMultiplier={maxFontScale}
               style={styles.label}
             >
               {label}

@@ -1,5 +1,13 @@
 import { type ReactElement, useEffect, useEffectEvent, useRef } from 'react';
-import { Pressable, ScrollView, StyleSheet, TextInput, useWindowDimensions, View } from 'react-native';
+import {
+  Keyboard,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  TextInput,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import {
   KeyboardController,
@@ -18,6 +26,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { colors, radii, spacing } from '@/constants/theme';
 import { useAndroidBack } from '@/hooks/useAndroidBack';
+import { useDoubleTapGuard } from '@/hooks/useDoubleTapGuard';
 
 import type { SheetProps } from './Sheet';
 import { SurfaceContext } from './SurfaceContext';
@@ -51,6 +60,7 @@ export function SheetFrame({
   const scrollViewRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
   const handleExited = useEffectEvent(onExited);
+  const isDoubleTap = useDoubleTapGuard();
 
   useAndroidBack(isTop, onClose);
 
@@ -72,10 +82,8 @@ export function SheetFrame({
   }, [isTop]);
 
   function pressScrim(): void {
-    // The second half of a double tap on whatever opened the sheet lands here.
-    if (openFraction.get() < 1) return;
-    // React Native's `Keyboard.dismiss` has no effect on the keyboard of the terminal's WebView.
-    if (KeyboardController.isVisible()) void KeyboardController.dismiss();
+    // The keyboard of the terminal's WebView belongs to no input, and cannot be dismissed from here.
+    if (KeyboardController.isVisible() && TextInput.State.currentlyFocusedInput()) Keyboard.dismiss();
     else onClose();
   }
 
@@ -104,6 +112,7 @@ export function SheetFrame({
     <View
       aria-hidden={!isTop}
       collapsable={false}
+      onStartShouldSetResponderCapture={isDoubleTap}
       style={[styles.overlay, margins, isClosing && styles.closing]}
     >
       <Animated.View style={[styles.scrim, scrimStyle]}>
@@ -125,6 +134,8 @@ export function SheetFrame({
           bounces={false}
           keyboardShouldPersistTaps="handled"
           indicatorStyle="white"
+          persistentScrollbar
+          onContentSizeChange={() => scrollViewRef.current?.flashScrollIndicators()}
         >
           <View ref={contentRef} collapsable={false} style={styles.content}>
             <SurfaceContext value>{children}</SurfaceContext>

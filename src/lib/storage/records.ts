@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { KEY_TYPES } from '../keys/KeyOperations';
 
 export const AUTH_METHODS = ['password', 'key', 'keyPassphrase'] as const;
-export const CONFLICT_POLICIES = ['ask', 'overwrite', 'skip', 'rename'] as const;
+const CONFLICT_POLICIES = ['ask', 'overwrite', 'skip', 'rename'] as const;
 export const SORT_KEYS = ['name', 'size', 'date'] as const;
 export const MAX_KEEP_ALIVE_SEC = 600;
 export const MAX_NAME_LENGTH = 64;

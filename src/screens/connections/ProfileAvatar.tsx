@@ -10,6 +10,10 @@ const AVATAR_COLORS: ColorName[] = ['teal', 'success', 'warning', 'remote', 'acc
 
 /** Returns the initials of the first two words, or the first two characters of a single word. */
 function getInitials(name: string): string {
+  // The addresses of one network differ only at their end.
+  const [, lastOctet] = /^\d+\.\d+\.\d+(\.\d{1,3})$/.exec(name) ?? [];
+  if (lastOctet) return lastOctet;
+
   const [firstWord = [], secondWord = []] = name
     .split(/[\s._@[\]:-]+/)
     .filter(Boolean)

@@ -7,6 +7,7 @@ import { Text } from '@/components/ui/Text';
 import { colors, LONG_PRESS_DELAY_MS, PRESSED_OPACITY, radii, spacing } from '@/constants/theme';
 import { useAppStore } from '@/hooks/useApp';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import type { ConnectionProfile } from '@/lib/storage/records';
 import { formatAge } from '@/lib/text/format';
 
@@ -17,6 +18,7 @@ function RecentCard({ profile }: { profile: ConnectionProfile }): ReactElement {
   const { isConnected, openWorkspace, menuSections } = useProfileActions(profile);
   const isOnline = useAppStore('network', (state) => state.isOnline);
   const isLargeText = useIsLargeText();
+  const isShortWindow = useIsShortWindow();
   const status = isConnected ? 'Connected' : formatAge(profile.lastUsedAt ?? profile.createdAt);
 
   return (
@@ -28,10 +30,15 @@ function RecentCard({ profile }: { profile: ConnectionProfile }): ReactElement {
           onPress={openWorkspace}
           onLongPress={onLongPress}
           delayLongPress={LONG_PRESS_DELAY_MS}
-          style={({ pressed }) => [styles.card, isLargeText && styles.wideCard, pressed && styles.pressed]}
+          style={({ pressed }) => [
+            styles.card,
+            isShortWindow && styles.lowCard,
+            isLargeText && styles.wideCard,
+            pressed && styles.pressed,
+          ]}
         >
           <ProfileAvatar name={profile.name} isConnected={isConnected} backdrop="surface" />
-          <View style={styles.texts}>
+          <View style={isShortWindow ? styles.textsBesideAvatar : styles.texts}>
             <Text variant="label" color={isOnline ? 'textPrimary' : 'textSecondary'} numberOfLines={1}>
               {profile.name}
             </Text>
@@ -70,7 +77,9 @@ const styles = StyleSheet.create({
     borderCurve: 'continuous',
     backgroundColor: colors.surface,
   },
+  lowCard: { width: 144, flexDirection: 'row', alignItems: 'center', padding: spacing.small },
   wideCard: { width: 200 },
   texts: { alignSelf: 'stretch' },
+  textsBesideAvatar: { flex: 1 },
   pressed: { opacity: PRESSED_OPACITY },
 });

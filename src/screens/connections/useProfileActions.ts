@@ -55,11 +55,9 @@ export function useProfileActions(profile: ProfileDraft): ProfileActions {
     },
   ];
   if (session && (isConnected || isConnecting(session))) {
-    sessionItems.push({
-      label: 'Disconnect',
-      icon: 'disconnect',
-      onSelect: () => disconnect(id),
-    });
+    sessionItems.push({ label: 'Disconnect', icon: 'disconnect', onSelect: () => disconnect(id) });
+  } else if (!isSaved) {
+    sessionItems.push({ label: 'Remove', icon: 'close', onSelect: () => disconnect(id) });
   }
 
   const savedItems: MenuItem[] = [

@@ -3,7 +3,6 @@ import { StyleSheet } from 'react-native';
 
 import { type TextSource, TextSourceButtons } from '@/components/import/TextSourceButtons';
 import { Banner } from '@/components/ui/Banner';
-import { Button } from '@/components/ui/Button';
 import { BackButton, Header } from '@/components/ui/Header';
 import { ScreenScrollView } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
@@ -42,14 +41,7 @@ export function ConfigSourceStep({ text, onChangeText, onSubmit }: ConfigSourceS
       <Header
         title="Import SSH config"
         leading={<BackButton icon="close" />}
-        trailing={
-          <Button
-            label="Next"
-            size="small"
-            isDisabled={text.trim() === ''}
-            onPress={() => submitSource({ text })}
-          />
-        }
+        action={{ label: 'Next', isDisabled: text.trim() === '', onPress: () => submitSource({ text }) }}
       />
       <ScreenScrollView>
         <Text variant="callout" color="textSecondary">

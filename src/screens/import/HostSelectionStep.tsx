@@ -103,14 +103,11 @@ export function HostSelectionStep({
         title="Choose hosts"
         subtitle={sourceName}
         leading={<IconButton icon="back" accessibilityLabel="Back" onPress={onBack} />}
-        trailing={
-          <Button
-            label="Import"
-            size="small"
-            isDisabled={selection.size === 0 || isUsernameMissing || isImporting}
-            onPress={importSelection}
-          />
-        }
+        action={{
+          label: 'Import',
+          isDisabled: selection.size === 0 || isUsernameMissing || isImporting,
+          onPress: importSelection,
+        }}
       />
       <FlashList
         data={plan.candidates}

@@ -3,7 +3,6 @@ import { type ReactElement, useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
 import { Banner } from '@/components/ui/Banner';
-import { Button } from '@/components/ui/Button';
 import { FormGroup } from '@/components/ui/FormGroup';
 import { FormRow } from '@/components/ui/FormRow';
 import { Header } from '@/components/ui/Header';
@@ -38,7 +37,7 @@ export function ImportReportStep({ report }: { report: ImportReport }): ReactEle
       <Header
         title="Import SSH config"
         leading={null}
-        trailing={<Button label="Done" size="small" onPress={() => navigation.goBack()} />}
+        action={{ label: 'Done', onPress: () => navigation.goBack() }}
       />
       <ScreenScrollView>
         <Hero icon="check" iconColor="success" title={title} />
@@ -65,7 +64,7 @@ export function ImportReportStep({ report }: { report: ImportReport }): ReactEle
                 icon="key"
                 iconColor="warning"
                 label={`Key needed for ${formatInteger(keyNeededCount)}`}
-                description="Key files stay on your computer. Add each key in Settings, then choose it in the connection."
+                description="Key files stay on your computer. Tap one of these connections to import or choose its key."
               />
             )}
             {addedJumpHostCount > 0 && (

@@ -1,7 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '@/components/ui/Button';
 import { BackButton, Header } from '@/components/ui/Header';
 import { Hero } from '@/components/ui/Hero';
 import { Screen, ScreenScrollView } from '@/components/ui/Screen';
@@ -31,7 +30,7 @@ export function AddKeyScreen({ navigation }: RootScreenProps<'AddKey'>): ReactEl
         <Header
           title="Key added"
           leading={null}
-          trailing={<Button label="Done" size="small" onPress={() => navigation.goBack()} />}
+          action={{ label: 'Done', onPress: () => navigation.goBack() }}
         />
         <ScreenScrollView key="result">
           <Hero icon="check" iconColor="success" title={addedKey.label} message={describeKey(addedKey)} />

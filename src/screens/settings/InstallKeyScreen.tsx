@@ -129,7 +129,7 @@ export function InstallKeyScreen({ route }: RootScreenProps<'InstallKey'>): Reac
   const profile = useAppStore('profiles', (state) => state.getProfile(route.params.profileId));
   return (
     <Screen>
-      <Header title="Install key on server" subtitle={profile?.name} leading={<BackButton icon="close" />} />
+      <Header title="Install a key" subtitle={profile?.name} leading={<BackButton icon="close" />} />
       <ScreenScrollView contentStyle={styles.content}>
         {profile && <InstallKeyFlow profile={profile} />}
       </ScreenScrollView>

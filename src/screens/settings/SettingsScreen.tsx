@@ -8,7 +8,7 @@ import { type Option, OptionSheet } from '@/components/ui/OptionSheet';
 import { Screen, ScreenScrollView } from '@/components/ui/Screen';
 import { useAppStore } from '@/hooks/useApp';
 import type { ConflictPolicy } from '@/lib/storage/records';
-import { formatInteger } from '@/lib/text/format';
+import { formatCount, formatInteger } from '@/lib/text/format';
 
 import { APP_VERSION } from './appVersion';
 import { ConcurrencyRow } from './ConcurrencyRow';
@@ -88,7 +88,11 @@ export function SettingsScreen(): ReactElement {
             icon="directoryOutline"
             iconColor="warning"
             label="Authorised folders"
-            description={lostDirectoryCount > 0 ? `Access lost to ${lostDirectoryCount}` : undefined}
+            description={
+              lostDirectoryCount > 0
+                ? `Access lost to ${formatCount(lostDirectoryCount, 'folder')}`
+                : undefined
+            }
             value={formatInteger(directoryCount)}
             onPress={() => navigation.navigate('AuthorisedDirectories')}
           />

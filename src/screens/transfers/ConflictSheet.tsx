@@ -94,7 +94,7 @@ export function ConflictSheet(): ReactElement | null {
   const question = useAppStore('transfers', (state) => state.question);
   const { pause } = useStores().transfers.getState();
   if (!question) return null;
-  // Each question slides in anew. In the same position, a double tap on Overwrite would answer the next too.
+  // Each question has its own sheet, so that a double tap on Overwrite does not answer the next one too.
   return (
     <Sheet key={question.id} accessibilityLabel="Name conflict" onClose={() => pause(question.transferId)}>
       <ConflictForm question={question} />

@@ -49,11 +49,12 @@ function TransferDetails({ transfer }: { transfer: Transfer }): ReactElement {
         </View>
       )}
       <View style={styles.actions}>
-        {actions.map(({ label, onPress }) => (
+        {actions.map(({ label, isDisabled, onPress }) => (
           <Button
             key={label}
             label={label}
             variant={label === 'Resume' || label === 'Connect' ? 'primary' : 'secondary'}
+            isDisabled={isDisabled}
             onPress={onPress}
             style={styles.action}
           />

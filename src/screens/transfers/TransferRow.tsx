@@ -7,6 +7,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { IconTile } from '@/components/ui/IconTile';
 import { Text } from '@/components/ui/Text';
 import { colors, radii, sizes, spacing } from '@/constants/theme';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { escapeControlCharacters } from '@/lib/text/escapeControlCharacters';
 import { formatNoteSummary, formatTransferName } from '@/lib/transfers/describeTransfer';
 import type { Transfer } from '@/lib/transfers/Transfer';
@@ -28,9 +29,10 @@ interface TransferRowProps {
 
 function RowAction({ action, name }: { action: TransferAction; name: string }): ReactElement {
   const isNarrow = useIsNarrow();
-  const { label, icon, onPress } = action;
-  const buttonProps = { accessibilityLabel: `${label} ${name}`, onPress };
-  return (label === 'Resume' || label === 'Connect') && !isNarrow ? (
+  const isLargeText = useIsLargeText();
+  const { label, icon, isDisabled, onPress } = action;
+  const buttonProps = { accessibilityLabel: `${label} ${name}`, isDisabled, onPress };
+  return isLargeText || ((label === 'Resume' || label === 'Connect') && !isNarrow) ? (
     <Button {...buttonProps} label={label} variant="secondary" size="small" />
   ) : (
     <IconButton {...buttonProps} icon={icon} variant="raised" size={36} />
@@ -44,6 +46,8 @@ function RowContent({ transfer, onOpen }: { transfer: Transfer; onOpen: () => vo
   const direction = DIRECTION_STYLES[transfer.direction];
   const name = formatTransferName(transfer);
   const noteSummary = formatNoteSummary(transfer);
+  const isLargeText = useIsLargeText();
+  const buttons = actions.map((action) => <RowAction key={action.label} action={action} name={name} />);
 
   return (
     <>
@@ -66,9 +70,7 @@ function RowContent({ transfer, onOpen }: { transfer: Transfer; onOpen: () => vo
             </Text>
           </View>
         </Pressable>
-        {actions.map((action) => (
-          <RowAction key={action.label} action={action} name={name} />
-        ))}
+        {!isLargeText && buttons}
       </View>
       <TransferRouteLine transfer={transfer} />
       <TransferProgress transfer={transfer} color={color} />
@@ -82,6 +84,7 @@ function RowContent({ transfer, onOpen }: { transfer: Transfer; onOpen: () => vo
           {noteSummary}
         </Text>
       )}
+      {isLargeText && buttons.length > 0 && <View style={styles.buttonLine}>{buttons}</View>}
     </>
   );
 }
@@ -134,4 +137,5 @@ const styles = StyleSheet.create({
     gap: spacing.gap,
   },
   texts: { flex: 1 },
+  buttonLine: { flexDirection: 'row', justifyContent: 'flex-end', gap: spacing.small },
 });

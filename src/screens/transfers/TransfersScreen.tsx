@@ -19,11 +19,12 @@ function PauseAllButton(): ReactElement | null {
   const { pauseAll, resumeAll } = useStores().transfers.getState();
   const unfinishedCount = useUnfinishedTransferCount();
   const isAnyRunning = useAppStore('transfers', (state) => state.summary.runningCount > 0);
+  const isOnline = useAppStore('network', (state) => state.isOnline);
   if (unfinishedCount === 0) return null;
   return isAnyRunning ? (
     <IconButton icon="pause" accessibilityLabel="Pause all" onPress={pauseAll} />
   ) : (
-    <IconButton icon="play" accessibilityLabel="Resume all" onPress={resumeAll} />
+    <IconButton icon="play" accessibilityLabel="Resume all" isDisabled={!isOnline} onPress={resumeAll} />
   );
 }
 
@@ -60,11 +61,10 @@ export function TransfersScreen(): ReactElement {
           message="Long-press a file on a server or on this device to download or upload it."
         >
           {isAboveWorkspace ? (
-            <Button label="Back to files" variant="secondary" onPress={() => navigation.goBack()} />
+            <Button label="Back to files" onPress={() => navigation.goBack()} />
           ) : (
             <Button
               label="Open a connection"
-              variant="secondary"
               onPress={() => navigation.navigate('Tabs', { screen: 'Connections' })}
             />
           )}

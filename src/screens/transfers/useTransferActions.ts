@@ -1,5 +1,5 @@
 import type { IconName } from '@/constants/icons';
-import { useStores } from '@/hooks/useApp';
+import { useAppStore, useStores } from '@/hooks/useApp';
 import { canPause, canResume, canRetry, isFinished, type Transfer } from '@/lib/transfers/Transfer';
 
 import type { WaitReason } from './useWaitReason';
@@ -9,17 +9,29 @@ export interface TransferAction {
   icon: IconName;
   /** Offered in the details only, which leaves the row's width to the name. */
   isRare?: boolean;
+  isDisabled?: boolean;
   onPress: () => void;
 }
 
 /** Returns the commands that fit the status of `transfer`, the main one first. */
 export function useTransferActions(transfer: Transfer, waitReason: WaitReason | null): TransferAction[] {
   const { resume, pause, retry, cancel, clear } = useStores().transfers.getState();
+  const isOffline = useAppStore('network', (state) => !state.isOnline);
   const { id } = transfer;
   const isDisconnected = waitReason === 'disconnected';
   const actions: (TransferAction | false)[] = [
-    isDisconnected && { label: 'Connect', icon: 'quickConnect', onPress: () => resume(id) },
-    canResume(transfer) && { label: 'Resume', icon: 'play', onPress: () => resume(id) },
+    isDisconnected && {
+      label: 'Connect',
+      icon: 'quickConnect',
+      isDisabled: isOffline,
+      onPress: () => resume(id),
+    },
+    canResume(transfer) && {
+      label: 'Resume',
+      icon: 'play',
+      isDisabled: isOffline,
+      onPress: () => resume(id),
+    },
     canPause(transfer) &&
       !isDisconnected && {
         label: 'Pause',
@@ -27,7 +39,12 @@ export function useTransferActions(transfer: Transfer, waitReason: WaitReason | 
         isRare: transfer.status === 'queued',
         onPress: () => pause(id),
       },
-    canRetry(transfer) && { label: 'Retry', icon: 'refresh', onPress: () => retry(id) },
+    canRetry(transfer) && {
+      label: 'Retry',
+      icon: 'refresh',
+      isDisabled: isOffline,
+      onPress: () => retry(id),
+    },
     isFinished(transfer)
       ? { label: 'Clear', icon: 'delete', isRare: true, onPress: () => clear(id) }
       : { label: 'Cancel', icon: 'close', onPress: () => cancel(id) },

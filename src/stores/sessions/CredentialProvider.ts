@@ -84,7 +84,10 @@ export class CredentialProvider {
 
   private async unlockKey(hop: ProfileDraft, key: SshKey): Promise<Credential> {
     const { secretStore, keyOperations } = this.context.services;
-    const secret = await secretStore.getSecret(key.id).catch(() => null);
+    const secret = await secretStore.getSecret(key.id).catch(() => {
+      const message = `Secure storage refused to open the key ${key.label}`;
+      throw createUnusableKeyError(hop, message, 'Unlock the device and try again.');
+    });
     if (secret === null)
       throw createUnusableKeyError(hop, `Secure storage has no private key for ${key.label}`);
 

@@ -108,6 +108,21 @@ test('a quick connection is saved only through "Save as profile", and stays conn
   expect(device.readTable(profileTable)[1]).toMatchObject({ host: TEST_HOST, username: 'admin' });
 });
 
+test('a quick connection that was lost can be removed from the list', async () => {
+  await renderApp({ device });
+  await pressElement('Quick connect');
+  await enterText('Address', `admin@${TEST_HOST}`);
+  await pressElement('Connect');
+  await enterText('Password', FAKE_PASSWORD);
+  await pressElement('Sign in');
+  await screen.findByText('Connected');
+  await pressElement('Back');
+  act(() => device.server.dropConnections());
+  await openMenu(`admin@${TEST_HOST}`);
+  await chooseMenuItem('Remove');
+  expect(screen.queryByText('Quick connections')).toBeNull();
+});
+
 test('a refused write shows an inline error and keeps the change', async () => {
   await renderApp({ device });
   device.keyValueStore.isRefusingWrites = true;

@@ -77,7 +77,7 @@ test('writes nothing if the password login fails', async () => {
 
 test('installs a key that is generated on the way', async () => {
   await openInstallKey();
-  for (const name of ['Add a key first', 'Generate key', 'Done', 'Install key']) await pressElement(name);
+  for (const name of ['Add key', 'Generate key', 'Done', 'Install key']) await pressElement(name);
   await screen.findByText('The key works');
   expect(device.server.tree.readText(AUTHORIZED_KEYS_PATH)).toMatch(
     /^ssh-ed25519 \S+ Phone key \(Twinport\)\n$/,

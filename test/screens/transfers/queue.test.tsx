@@ -7,7 +7,7 @@ import { directoryTable } from '@/lib/storage/tables';
 
 import { ROOT_ACCOUNT } from '../../../dev/fakes/MemoryTree';
 import { getSha256 } from '../../contracts/streams';
-import { openTab, pressElement } from '../../support/app/actions';
+import { openTab, pressElement, runInAct } from '../../support/app/actions';
 import { answerDialog } from '../../support/app/dialogs';
 import { renderApp } from '../../support/app/renderApp';
 import { FILE_SIZE, renderWithHeldFiles } from '../../support/app/renderWithHeldFiles';
@@ -51,6 +51,12 @@ it('shows the empty state, which leads to the connections', async () => {
   await pressElement('Open a connection');
 
   expect(await screen.findByText('No connections yet')).toBeOnTheScreen();
+});
+
+it.each(['Resume', 'Retry'])('disables %s while offline', async (label) => {
+  const { device } = await startDownloads('a.bin');
+  await runInAct(() => device.networkMonitor.setOnline(false));
+  expect(await screen.findByLabelText(`${label} a.bin`)).toBeDisabled();
 });
 
 it('counts the unfinished transfers on the tab', async () => {

@@ -89,3 +89,23 @@ it('saves a profile, trusts the key of a real sshd, and moves 10 MB each way int
   expect(uploadedBytes).toHaveLength(FILE_SIZE);
   expect(getSha256(uploadedBytes)).toBe(await getLocalSha256(page, '/documents/upload.bin'));
 });
+
+it('imports a jump host chain, links one key to both hops, and connects through it', async () => {
+  await writeFile(path.join(server.homeDirectory, 'marker.txt'), '');
+  const page = await openApp({ startOptions: ['fresh'] });
+  await importKey(page);
+  await pressElement(page, 'Import SSH config');
+  await getElement(page, 'Config text').fill(
+    `Host inner\nProxyJump gate\nHost gate\nHost *\nHostName ${server.host}\nPort ${server.port}\n` +
+      `User ${server.username}\nIdentityFile ~/.ssh/work`,
+  );
+  for (const name of ['Next', 'Import', 'Done', 'inner', 'Choose a key', /^Key, /, /^test, ed25519/, 'Save'])
+    await pressElement(page, name);
+  await pressElement(page, 'Use for all');
+
+  await pressElement(page, 'inner');
+  await pressElement(page, 'Trust and connect');
+
+  await getElement(page, 'marker.txt').waitFor();
+  expect(await page.getByText('Key needed').count()).toBe(0);
+});

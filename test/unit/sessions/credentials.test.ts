@@ -134,6 +134,13 @@ describe('keys', () => {
     expect(app.getSession('web').error.message).toBe('Secure storage has no private key for phone');
   });
 
+  test('a refusal of secure storage is not reported as a lost key', async () => {
+    const { app } = await startWithKeyProfile();
+    device.secretStore.isRefusing = true;
+    await app.connect('web');
+    expect(app.getSession('web').error.message).toBe('Secure storage refused to open the key phone');
+  });
+
   test('a damaged private key fails as an authentication error', async () => {
     const { app, key } = await startWithKeyProfile();
     device.secretStore.secrets.set(key.id, '{');

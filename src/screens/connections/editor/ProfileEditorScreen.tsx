@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 
-import { Button } from '@/components/ui/Button';
 import { FormGroup } from '@/components/ui/FormGroup';
 import { FormRow } from '@/components/ui/FormRow';
 import { BackButton, Header } from '@/components/ui/Header';
@@ -56,14 +55,11 @@ export function ProfileEditorScreen({ navigation, route }: RootScreenProps<'Prof
       <Header
         title={isNew ? 'New connection' : 'Edit connection'}
         leading={<BackButton icon="close" />}
-        trailing={
-          <Button
-            label="Save"
-            size="small"
-            isDisabled={!isValid || isSubmitting}
-            onPress={() => form.handleSubmit(saveProfile)()}
-          />
-        }
+        action={{
+          label: 'Save',
+          isDisabled: !isValid || isSubmitting,
+          onPress: () => form.handleSubmit(saveProfile)(),
+        }}
       />
       <ScreenScrollView>
         <FormGroup title="Server">
