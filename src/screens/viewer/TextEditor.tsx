@@ -98,6 +98,12 @@ export function TextEditor({
   // Going back leaves the editor for the viewer, not the screen.
   usePreventRemove(true, stopEditing);
 
+  function changeText(nextText: string): void {
+    setText(nextText);
+    // Above the keyboard, the banner can leave little room for the text.
+    setSaveError(undefined);
+  }
+
   async function stopEditing(): Promise<void> {
     if (isSaving) return;
     if (!isEdited || (await dialogs.getState().confirm(DISCARD_REQUEST))) onClose();
@@ -169,7 +175,7 @@ export function TextEditor({
         onFocus={() => setSelection(undefined)}
         readOnly={isSaving}
         defaultValue={file.document.text}
-        onChangeText={setText}
+        onChangeText={changeText}
         style={styles.input}
       />
     </Animated.View>
