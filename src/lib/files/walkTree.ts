@@ -70,9 +70,12 @@ export async function walkTree(
       visit.isBelowLink ||= node.parent !== null;
     }
     if (node.entry.kind !== 'dir') return;
+    const names = new Set<string>();
     for (const entry of await fileSystem.listDir(node.entry.path, { signal })) {
-      // The walk feeds writes and deletes, so it does not rely on the listing's own filter.
-      if (!isEntryName(entry.name)) continue;
+      // The walk feeds writes and deletes, so it does not rely on the listing's own filter. A directory
+      // that changes while it is read can list a name twice.
+      if (!isEntryName(entry.name) || names.has(entry.name)) continue;
+      names.add(entry.name);
       addNode({ ...entry, path: joinPath(node.entry.path, entry.name) }, node, visit.isBelowLink);
     }
     onProgress?.(nodes.length - roots.length);

@@ -76,7 +76,10 @@ async function writePartial(
       // Otherwise a power cut after the rename could lose both versions.
       isDurable: existing !== null,
       onOpen: () => (isOpened = true),
-      onProgress: (newOffset) => onPartial({ path, offset: (confirmedOffset = newOffset) }),
+      onProgress: (newOffset) => {
+        confirmedOffset = newOffset;
+        onPartial({ path, offset: newOffset });
+      },
     });
     onPartial({ path, offset: byteCount });
     return { path, offset: byteCount };
@@ -113,8 +116,9 @@ async function continuePartial(
   const entry = await findEntry(fileSystem, partial.path);
   if (!entry) return null;
   if (entry.kind === 'file' && partial.offset > 0 && entry.size >= partial.offset) {
-    const isExposed = target?.mode !== undefined && (entry.mode ?? 0) & GROUP_AND_OTHER_BITS & ~target.mode;
-    if (isExposed) await trySetAttributes(fileSystem, partial.path, { mode: getPartialMode(target) });
+    // The mode of `target` may have become stricter since the partial file was created.
+    const excessBits = (entry.mode ?? 0) & GROUP_AND_OTHER_BITS & ~(target?.mode ?? GROUP_AND_OTHER_BITS);
+    if (excessBits !== 0) await trySetAttributes(fileSystem, partial.path, { mode: getPartialMode(target) });
     const result = await writePartial(fileSystem, request, partial);
     if (!(result instanceof FileError)) return result;
   }

@@ -1,30 +1,21 @@
 import { getBackupName, getRecoveryPath, restoreBackup } from '../files/backups';
-import { createFileContent, startsWithContent } from '../files/content';
+import { createFileContent } from '../files/content';
 import { findEntry, followLink, isEntryError, removeIfPresent } from '../files/entryLookup';
 import { FileError, isFileError } from '../files/FileError';
 import type { FileEntry } from '../files/FileSystem';
-import { writeFileSafely, type PartialFile } from '../files/writeFileSafely';
+import { writeFileSafely } from '../files/writeFileSafely';
 import type { DestinationDirectory } from './DestinationDirectory';
 import { differsFromSource } from './differsFromSource';
 import { getReplacedPath, getVersion, isSameVersion, type PendingItem } from './Journal';
 import type { PlanItem } from './planTransfer';
 import { isEarlierCopy, resolveConflict } from './resolveConflict';
 import type { RunContext } from './RunContext';
+import { SourceChangedError, verifySource } from './verifySource';
 
-/** Every SFTP server returns this much in one read, so such a file cannot mix two versions. */
-const SINGLE_READ_BYTES = 32 * 1024;
-/** The size that each file in /sys reports, whatever it holds. */
-const SYSFS_FILE_SIZE = 4096;
 /** After an error of its own, a file keeps only a partial file of at least this size. */
 const MIN_KEPT_PARTIAL_BYTES = 1024 * 1024;
 const MAX_RESTART_COUNT = 2;
 const MAX_RENAME_COUNT = 20;
-
-class SourceChangedError extends Error {
-  constructor(readonly entry: FileEntry) {
-    super(`${entry.path} changed while it was read`);
-  }
-}
 
 /** The file that is about to be replaced is not the version for which the conflict was resolved. */
 class DestinationChangedError extends Error {}
@@ -185,7 +176,7 @@ export class FileCopy {
         context.report.measureBytes(Math.max(0, partial.offset - this.countedBytes));
         this.setCountedBytes(partial.offset);
       },
-      verifyPartial: (partial) => this.verifySource(partial),
+      verifyPartial: (partial) => verifySource(context, source, partial),
       verifyTarget: (target) => this.verifyTarget(target),
     });
   }
@@ -195,28 +186,6 @@ export class FileCopy {
     const overwritten = this.pending.decision?.overwritten;
     const isKnown = target.kind === 'file' && overwritten && isSameVersion(overwritten, target);
     if (!isKnown && !this.hasDestinationChanged) throw new DestinationChangedError();
-  }
-
-  /** Rejects unless `partial` holds one whole version of the source. */
-  private async verifySource({ path, offset: byteCount }: PartialFile): Promise<void> {
-    const { context, source } = this;
-    if (byteCount === source.size && byteCount <= SINGLE_READ_BYTES) return;
-    const current = await context.source.stat(source.path);
-    if (isSameVersion(current, source)) {
-      if (byteCount >= source.size || source.size === SYSFS_FILE_SIZE) return;
-      throw new FileError(
-        'failure',
-        'read',
-        source.path,
-        `It ended after ${byteCount} of ${source.size} bytes`,
-      );
-    }
-    // A log that is being appended to never stops changing, but a copy of its beginning is a true version.
-    const hasGrown = current.size > source.size && byteCount >= source.size;
-    const copy = createFileContent(context.destination, path, byteCount);
-    const original = createFileContent(context.source, source.path, byteCount);
-    if (hasGrown && (await startsWithContent(original, copy, context.signal))) return;
-    throw new SourceChangedError(current);
   }
 
   private async restart(): Promise<void> {

@@ -125,6 +125,19 @@ describe('odd servers', () => {
     expect(fixture.localFileSystem.tree.listNames('/')).toEqual(['documents']);
   });
 
+  it('copies a file once, under its own name, if a changing directory lists it twice', async () => {
+    const fixture = await createQueueFixture('download');
+    fixture.source.addFile('site/a.txt');
+    fixture.source.intercept = async ({ method }, proceed) => {
+      const result = await proceed();
+      return method === 'listDir' ? [result, result].flat() : result;
+    };
+
+    await fixture.runTransfer('site');
+
+    expect(fixture.destination.listPaths()).toEqual(['site/', 'site/a.txt']);
+  });
+
   it('refuses a selected entry named `..`', async () => {
     const { queue, remote } = await createQueueFixture('download');
     const entry = { name: '..', path: remote.getPath('..'), kind: 'dir', size: 0, modifiedAt: 0 } as const;
