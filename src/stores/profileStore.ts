@@ -11,6 +11,8 @@ import type { StorageStore } from './storageStore';
 
 export interface ProfileState {
   profiles: ConnectionProfile[];
+  /** The profiles whose saved password a server refused since the app started. It is not sent again. */
+  refusedPasswordIds: string[];
   load(): Promise<void>;
   getProfile(profileId: string): ConnectionProfile | undefined;
   /** Adds each draft, or replaces the profile with its id. Resolves with whether the write succeeded. */
@@ -23,6 +25,7 @@ export interface ProfileState {
   /** Saves `password` for the profile's current account. Resolves with false if secure storage refuses. */
   rememberPassword(profileId: string, password: string): Promise<boolean>;
   forgetPassword(profileId: string): Promise<void>;
+  markPasswordRefused(profileId: string): void;
 }
 
 export type ProfileStore = StoreApi<ProfileState>;
@@ -44,6 +47,7 @@ export function createProfileStore(storage: StorageStore, secretStore: SecretSto
 
     return {
       profiles: [],
+      refusedPasswordIds: [],
 
       async load(): Promise<void> {
         set({ profiles: await table.load() });
@@ -90,9 +94,13 @@ export function createProfileStore(storage: StorageStore, secretStore: SecretSto
         } catch {
           return false;
         }
+        set({ refusedPasswordIds: get().refusedPasswordIds.filter((id) => id !== profileId) });
         await patchProfile(profileId, { hasSavedPassword: true });
         return true;
       },
+
+      markPasswordRefused: (profileId) =>
+        set({ refusedPasswordIds: [...get().refusedPasswordIds, profileId] }),
 
       async forgetPassword(profileId: string): Promise<void> {
         if (!get().getProfile(profileId)?.hasSavedPassword) return;

@@ -1,6 +1,6 @@
 import type { IconName } from '@/constants/icons';
 import type { ColorName } from '@/constants/theme';
-import type { ConnError, ConnErrorCode } from '@/lib/errors';
+import { type ConnError, type ConnErrorCode, isRefusedCredential } from '@/lib/errors';
 import { ProfileError } from '@/lib/profiles/ProfileError';
 import type { ConnectionState } from '@/stores/sessions/sessionStore';
 
@@ -38,9 +38,9 @@ const ERROR_PRESENTATIONS: Record<ConnErrorCode, ErrorPresentation> = {
 
 /** Returns the icon of `error` and what the user can do about it. */
 export function getErrorPresentation(error: ConnError): ErrorPresentation {
-  const { code, message } = error;
+  const { code } = error;
   if (error instanceof ProfileError) return { ...ERROR_PRESENTATIONS[code], advice: error.advice };
-  if (code === 'AUTH_FAILED' && message.endsWith('(publickey)')) {
+  if (isRefusedCredential(error, 'publickey')) {
     return {
       icon: 'keyRejected',
       advice: 'Add your key to the server’s authorized_keys, or sign in another way.',

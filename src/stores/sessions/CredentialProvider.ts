@@ -1,4 +1,4 @@
-import { CancelledError, ConnError } from '@/lib/errors';
+import { CancelledError, ConnError, isRefusedCredential } from '@/lib/errors';
 import { KeyError } from '@/lib/keys/KeyOperations';
 import { ProfileError } from '@/lib/profiles/ProfileError';
 import { type Credential, type CredentialRequest, formatAddress } from '@/lib/ssh/SshTransport';
@@ -13,6 +13,8 @@ export class CredentialProvider {
   readonly chosenKeys = new Map<string, SshKey>();
   /** By profile id. They are saved only once the login has succeeded. */
   private readonly passwordsToRemember = new Map<string, { hop: ProfileDraft; password: string }>();
+  /** The profile id, if the latest credential was its saved password. */
+  private savedPasswordHopId: string | null = null;
 
   constructor(
     private readonly context: LoginContext,
@@ -20,6 +22,7 @@ export class CredentialProvider {
   ) {}
 
   async getCredential(hop: ProfileDraft, request: CredentialRequest): Promise<Credential> {
+    this.savedPasswordHopId = null;
     if (hop.keyId !== undefined && !request.isAdditionalFactor) {
       const key = this.context.keys.getState().keys.find(({ id }) => id === hop.keyId);
       if (!key) throw createUnusableKeyError(hop, `The key of ${hop.name} is missing`);
@@ -44,11 +47,22 @@ export class CredentialProvider {
     this.passwordsToRemember.clear();
   }
 
+  /** Repeating a refused password can get the device banned, so the next login asks for one. */
+  handleFailure(error: unknown): void {
+    if (this.savedPasswordHopId !== null && isRefusedCredential(error, 'password')) {
+      this.context.profiles.getState().markPasswordRefused(this.savedPasswordHopId);
+    }
+  }
+
   private async getSavedPassword(hop: ProfileDraft): Promise<string | null> {
-    if (!this.context.profiles.getState().getProfile(hop.id)?.hasSavedPassword) return null;
+    const { getProfile, refusedPasswordIds } = this.context.profiles.getState();
+    if (!getProfile(hop.id)?.hasSavedPassword || refusedPasswordIds.includes(hop.id)) return null;
     const saved = await readSavedPassword(this.context.services.secretStore, hop.id);
     if (saved === null) return null;
-    if (saved.account === formatAccount(hop)) return saved.password;
+    if (saved.account === formatAccount(hop)) {
+      this.savedPasswordHopId = hop.id;
+      return saved.password;
+    }
 
     const { ask } = this.context.prompts.getState();
     const answer = await ask('savedPassword', hop, { savedAccount: saved.account }, this.signal);

@@ -121,6 +121,7 @@ export async function logIn(
       chosenKey: credentials.chosenKeys.get(target.id),
     };
   } catch (error) {
+    credentials.handleFailure(error);
     transport.disconnect();
     throw error;
   } finally {

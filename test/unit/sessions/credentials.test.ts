@@ -48,6 +48,22 @@ describe('passwords', () => {
     expect(device.secretStore.secrets.size).toBe(0);
   });
 
+  test('a saved password that the server refused is not sent again', async () => {
+    device.addProfile({ name: 'web', host: HOST }, 'outdated');
+    const app = await startCoreStores(device);
+    await app.connect('web');
+    await signInWithPassword(app, FAKE_PASSWORD);
+    expect(app.getSession('web').state).toBe('connected');
+  });
+
+  test('a password that replaces a refused one is used without a prompt', async () => {
+    device.addProfile({ name: 'web', host: HOST }, 'outdated');
+    const app = await startCoreStores(device);
+    await app.connect('web');
+    await app.profiles.getState().rememberPassword('web', FAKE_PASSWORD);
+    expect(await app.connect('web')).toBe(true);
+  });
+
   test('the password is asked for if secure storage refuses', async () => {
     device.addProfile({ name: 'web', host: HOST });
     device.secretStore.isRefusing = true;
