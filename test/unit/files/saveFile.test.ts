@@ -3,6 +3,8 @@ import { ROOT_ACCOUNT, type MemoryTree } from '../../../dev/fakes/MemoryTree';
 import { ConnError } from '../../../src/lib/errors';
 import { FileError } from '../../../src/lib/files/FileError';
 import type { FileEntry } from '../../../src/lib/files/FileSystem';
+import { hashText } from '../../../src/lib/files/hashText';
+import { getPartialName } from '../../../src/lib/files/partialNames';
 import { saveFile } from '../../../src/lib/files/saveFile';
 import { connectToFakeServer } from '../../support/connectToFakeServer';
 import {
@@ -87,6 +89,15 @@ describe('saveFile', () => {
     for (const path of [PATH, '/srv/new.conf']) await saveFile(transport, path, Buffer.from(NEW_TEXT));
 
     expect(writeStream.mock.calls.map(([, options]) => options?.isDurable)).toEqual([true, false]);
+  });
+
+  it('does not follow a symlink that has the name of its partial file', async () => {
+    tree.addFile('/srv/other', 'other text');
+    tree.addSymlink(`/srv/${getPartialName('save', hashText(PATH))}`, 'other');
+
+    await saveNewText();
+
+    expect([tree.readText(PATH), tree.readText('/srv/other')]).toEqual([NEW_TEXT, 'other text']);
   });
 
   it('writes through a symlink', async () => {

@@ -1,4 +1,9 @@
-import { createQueueFixture, DIRECTIONS, type QueueFixture } from '../../support/transfers/QueueFixture';
+import {
+  createQueueFixture,
+  DIRECTIONS,
+  SESSION_ID,
+  type QueueFixture,
+} from '../../support/transfers/QueueFixture';
 import { createBytes, flushPromises, hashBytes, MIB } from '../../support/transfers/testData';
 
 function addConflicts({ source, destination }: QueueFixture, ...names: string[]) {
@@ -159,6 +164,24 @@ describe.each(DIRECTIONS)('conflicts of the %s', (direction) => {
     await fixture.queue.waitUntilIdle();
 
     expect(fixture.destination.hashTree()).toEqual({ 'a.bin': hashBytes(secondBytes) });
+  });
+
+  it('runs a transfer into a directory after the transfer of that directory', async () => {
+    const fixture = await createQueueFixture(direction);
+    fixture.source.addFile('site/a.bin', createBytes(MIB));
+    fixture.server.holdStreams(0);
+    await fixture.enqueue('site');
+
+    fixture.queue.enqueue({
+      sessionId: SESSION_ID,
+      direction,
+      entries: [
+        { name: 'a.bin', path: fixture.source.getPath('a.bin'), kind: 'file', size: 1, modifiedAt: 0 },
+      ],
+      destinationDirectory: fixture.destination.getPath('site'),
+    });
+
+    expect(fixture.getStatuses()).toEqual(['running', 'queued']);
   });
 
   it('keeps a file that appears at the destination during the copy', async () => {

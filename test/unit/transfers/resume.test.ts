@@ -88,6 +88,18 @@ describe.each(DIRECTIONS)('resuming the %s', (direction) => {
     expect(fixture.destination.listPaths('site/')).toEqual(createNames(300).map((name) => `site/${name}`));
   });
 
+  it('still searches for them after a second restart', async () => {
+    const { fixture, earlyQueue, id } = await startDirectory(direction);
+    fixture.restartApp(earlyQueue);
+    fixture.restartApp();
+
+    fixture.queue.cancel([id]);
+    await fixture.connect();
+    await fixture.queue.waitUntilIdle();
+
+    expect(fixture.destination.listPaths().filter((path) => path.endsWith('.part'))).toEqual([]);
+  });
+
   it("leaves the user's files and those of other transfers alone in that search", async () => {
     const { fixture, earlyQueue, id } = await startDirectory(direction);
     const paths = ['site/.twinport-0123456789ab-0.part', 'site/file-00001.txt.twinport-backup'];
@@ -208,6 +220,24 @@ describe.each(DIRECTIONS)('resuming the %s', (direction) => {
 
     expect((await fixture.resumeTransfer(id)).doneFileCount).toBe(301);
     expect(fixture.destination.hashTree()).toEqual(fixture.source.hashTree());
+  });
+
+  it('does not write through a symlink that took the name of the partial file', async () => {
+    const { fixture, id } = await startHalfway(direction);
+    const { destination } = fixture;
+    fixture.queue.pause([id]);
+    await fixture.queue.waitUntilIdle();
+    const partialPath = destination.getPath(destination.listPaths()[0]!);
+    destination.addFile('other.bin', destination.tree.readBytes(partialPath));
+    const expectedHash = destination.hashFile('other.bin');
+    destination.tree.addSymlink(partialPath, 'other.bin');
+    // The size of a real symlink is below the offset, except for a partial file of a few bytes.
+    destination.intercept = async ({ method, path }, proceed) =>
+      method === 'stat' && path === partialPath ? { ...((await proceed()) as object), size: MIB } : proceed();
+
+    await fixture.resumeTransfer(id);
+
+    expect(destination.hashTree()).toEqual({ ...fixture.source.hashTree(), 'other.bin': expectedHash });
   });
 
   it.each(['deleted', 'truncated'])('starts over if the partial file was %s', async (change) => {
