@@ -24,7 +24,7 @@ async function bundleEntry(entryPath: string): Promise<string> {
 }
 
 /** Returns the terminal page as one HTML document that may run only its own script and load nothing. */
-export async function buildTerminalPage(): Promise<string> {
+async function buildTerminalPage(): Promise<string> {
   const [script, style] = await Promise.all([
     bundleEntry('terminal/main.ts'),
     bundleEntry('terminal/page.css'),

@@ -17,7 +17,7 @@ function RecoveryScreen({
 }): ReactElement {
   const stores = useStores();
 
-  function retry(): void {
+  function returnToApp(): void {
     // Their screens were lost with their views, and one of those views may be what failed.
     const { terminals, closeTerminal } = stores.terminals.getState();
     Object.keys(terminals).forEach(closeTerminal);
@@ -33,7 +33,7 @@ function RecoveryScreen({
         message="Your connections are still open and your transfers are still running."
       >
         <DetailBox subject="Error details" text={errorMessage} />
-        <Button label="Back to Twinport" onPress={retry} />
+        <Button label="Back to Twinport" onPress={returnToApp} />
       </EmptyState>
     </Screen>
   );

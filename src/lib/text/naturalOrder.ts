@@ -20,7 +20,7 @@ export function getFoldedKey(foldedText: string): string {
 }
 
 /** Returns a key that compares with `<` in natural order, without regard to case or accents. */
-export function getNaturalKey(text: string): string {
+function getNaturalKey(text: string): string {
   return getFoldedKey(foldText(text));
 }
 

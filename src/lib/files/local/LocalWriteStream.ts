@@ -3,7 +3,7 @@ import type { WriteOptions, WriteStream } from '../FileSystem';
 
 export const WRITE_BATCH_BYTES = 1024 * 1024;
 /** Bounds the age of buffered data, so that progress is reported on a slow link too. */
-export const FLUSH_DELAY_MS = 100;
+const FLUSH_DELAY_MS = 100;
 
 /** An open native file. Its methods reject with a FileError. */
 export interface WritableFile {

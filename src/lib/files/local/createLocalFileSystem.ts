@@ -41,7 +41,7 @@ function requireChild(segments: string[]): string[] {
 }
 
 /** Resolves `.` and `..` lexically. The result stays inside the root of `path`. */
-function normalisePath(path: string): string {
+function normalizePath(path: string): string {
   const segments: string[] = [];
   for (const segment of splitPath(path)) {
     if (segment !== '..' && segment !== '.') segments.push(segment);
@@ -116,8 +116,8 @@ export function createLocalFileSystem(
       ),
 
     resolvePath: (path) =>
-      roots.runOperation('inspect', normalisePath(path), async (volume, segments) =>
-        ['', splitPath(normalisePath(path))[0], ...(await volume.resolveSegments(segments))].join('/'),
+      roots.runOperation('inspect', normalizePath(path), async (volume, segments) =>
+        ['', splitPath(normalizePath(path))[0], ...(await volume.resolveSegments(segments))].join('/'),
       ),
 
     mkdir: (path) =>
