@@ -8,10 +8,10 @@ import { createBytes, MIB } from '../../support/transfers/testData';
 
 const CONTENT = createBytes(24 * MIB);
 
-// Only a distant server gets stripe channels, whose requests complete out of order.
+// Only an upload to a distant server gets stripe channels, whose requests complete out of order.
 const createFixture = setUpSshdFixtures(startOpenSshServer, { roundTripMs: 30 });
 
-describe.each(DIRECTIONS)('a striped %s', (direction) => {
+describe.each(DIRECTIONS)('a large %s over a long round trip', (direction) => {
   it('has no hole before its stored offset at any cut, and resumes to the right file', async () => {
     const fixture = await createFixture(direction);
     await fixture.source.addFile('dump.bin', CONTENT);

@@ -20,12 +20,22 @@ async function connectThroughProxy(timeouts = {}) {
   return { server, proxy, transport, filePath: path.join(server.homeDirectory, 'a') };
 }
 
-it('stripes a large file over several channels', async () => {
+it('stripes a large upload over several channels', async () => {
   const { server, transport, filePath } = await connectThroughProxy();
   await writeContent(transport, filePath, CONTENT, { expectedSize });
   expect(getSha256(await readFile(filePath))).toBe(getSha256(CONTENT));
   expect(getSha256(await readContent(transport, filePath, { expectedSize }))).toBe(getSha256(CONTENT));
   expect(server.getLog().match(/Starting session: subsystem/g)).toHaveLength(10);
+});
+
+it('downloads a large file on one channel', async () => {
+  const { server, transport, filePath } = await connectThroughProxy();
+  // Twice the 32 MiB receive window, so that the window must be refilled.
+  const content = Buffer.alloc(64 * 1024 * 1024, CONTENT);
+  await writeFile(filePath, content);
+  const copy = await readContent(transport, filePath, { expectedSize: content.length });
+  expect(getSha256(copy)).toBe(getSha256(content));
+  expect(server.getLog().match(/Starting session: subsystem/g)).toHaveLength(1);
 });
 
 it('never mixes in a file that took the place of the one being read', async () => {

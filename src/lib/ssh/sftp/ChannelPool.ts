@@ -8,7 +8,7 @@ import { openSftpChannel, type SftpChannel } from './SftpChannel';
 
 /** With the main channel, this fills OpenSSH's default MaxSessions of 10. A shell displaces one. */
 const MAX_STRIPE_COUNT = 9;
-/** What one channel downloads per round trip: ssh2 refills its 2 MiB window when half is used. */
+/** Half of OpenSSH's 2 MiB window, which leaves each channel room for a queueing delay. */
 const BYTES_PER_STRIPE = 1024 * 1024;
 /** At this round trip one channel moves 200 MB/s, so a nearer server needs no stripe. */
 const ROUND_TRIP_MS_PER_STRIPE = 5;
@@ -32,7 +32,7 @@ function isStartError(error: unknown): error is ConnError {
 
 /**
  * Shares the server's session limit. The main SFTP channel serves browsing and every open file.
- * Stripe channels only add flow-control window to large transfers, so they can be closed at any time.
+ * Stripe channels only add flow-control window to large uploads, so they can be closed at any time.
  */
 export class ChannelPool {
   readonly connection: SshConnection;
@@ -72,7 +72,7 @@ export class ChannelPool {
   }
 
   /**
-   * Returns the stripe channels for a transfer of `byteCount` bytes, in round-robin order. Only OpenSSH
+   * Returns the stripe channels for an upload of `byteCount` bytes, in round-robin order. Only OpenSSH
    * is striped, because servers on object storage do not support several handles on one file.
    */
   getStripeSlots(byteCount: number, budgetLimit: number): StripeSlot[] {

@@ -1,13 +1,13 @@
-import { type Stats, utils } from 'ssh2';
+import { utils } from 'ssh2';
 
 import { CancelledError } from '../../errors';
 import type { ReadOptions, ReadStream } from '../../files/FileSystem';
+import { sharedBufferQuota } from './BufferQuota';
 import type { ChannelPool } from './ChannelPool';
 import type { ReadAheadAllowance } from './ReadAheadAllowance';
 import type { SftpChannel } from './SftpChannel';
 import { toFileError } from './sftpErrors';
-import { statPath } from './sftpRequests';
-import { closeHandle, type FileHandle, openHandle, statHandle, StripedFile } from './StripedFile';
+import { openHandle, StripedFile } from './StripedFile';
 
 const { READ } = utils.sftp.OPEN_MODE;
 
@@ -28,31 +28,10 @@ export async function openReadStream(
   path: string,
   { offset = 0, expectedSize = offset + DEFAULT_EXPECTED_BYTE_COUNT }: ReadOptions,
 ): Promise<ReadStream> {
-  const stripeSlots = pool.getStripeSlots(expectedSize - offset, allowance.budget.limit);
   const mainHandle = await allowance.budget.measureRoundTrip(() => openHandle(channel, path, READ));
+  // A download needs no stripes: the patched ssh2 gives each SFTP channel a 32 MiB receive window.
   const file = new StripedFile(pool, mainHandle);
-  if (stripeSlots.length > 0) {
-    const mainStats = statHandle(mainHandle).catch(() => null);
-    await file.addStripes(stripeSlots, (stripeChannel) => openSameFile(stripeChannel, path, mainStats));
-  }
   return new SftpReadStream(file, allowance, path, offset, Math.max(expectedSize, offset));
-}
-
-/** Opens `path` again. Rejects if another file has taken its place, as happens in a log rotation. */
-async function openSameFile(
-  channel: SftpChannel,
-  path: string,
-  expectedStats: Promise<Stats | null>,
-): Promise<FileHandle> {
-  const [handle, actual, expected] = await Promise.all([
-    openHandle(channel, path, READ),
-    // OpenSSH handles requests in order, so this describes the path after the open, in the same round trip.
-    statPath(channel, path).catch(() => null),
-    expectedStats,
-  ]);
-  if (actual && actual.size === expected?.size && actual.mtime === expected.mtime) return handle;
-  await closeHandle(handle);
-  throw new Error(`${path} changed after it was opened`);
 }
 
 /** Keeps a queue of block reads ahead of the reader, and returns them in file order. */
@@ -96,7 +75,7 @@ class SftpReadStream implements ReadStream {
 
     this.blocks.shift();
     this.readOffset += block.size;
-    this.allowance.totalBytes -= block.size;
+    sharedBufferQuota.usedBytes -= block.size;
     if (content.length < block.size) this.discardBlocks();
     else this.scheduleBlocks();
     return content.length > 0 ? content : null;
@@ -112,8 +91,8 @@ class SftpReadStream implements ReadStream {
 
   private discardBlocks(): void {
     this.isFinished = true;
-    for (const block of this.blocks.splice(0)) this.allowance.totalBytes -= block.size;
-    this.allowance.limitedStreams.delete(this);
+    for (const block of this.blocks.splice(0)) sharedBufferQuota.usedBytes -= block.size;
+    this.allowance.releaseShare(this);
   }
 
   private scheduleBlocks(): void {
@@ -124,7 +103,6 @@ class SftpReadStream implements ReadStream {
     const requestSize = this.allowance.budget.getRequestSize(this.file.mainHandle.channel.maxRequestSize);
     while (this.scheduledOffset < endOffset) {
       const scheduledBytes = this.scheduledOffset - this.readOffset;
-      if (scheduledBytes >= this.file.maxBytesInFlight) return;
       if (!this.allowance.requestRoom(this, scheduledBytes)) return;
       const boundary = this.scheduledOffset < this.expectedSize ? this.expectedSize : endOffset;
       const size = Math.min(requestSize, boundary - this.scheduledOffset);
@@ -133,9 +111,9 @@ class SftpReadStream implements ReadStream {
       content.catch(() => {});
       this.blocks.push({ size, content });
       this.scheduledOffset += size;
-      this.allowance.totalBytes += size;
+      sharedBufferQuota.usedBytes += size;
     }
-    this.allowance.limitedStreams.delete(this);
+    this.allowance.releaseShare(this);
   }
 
   private async readBlock(offset: number, size: number): Promise<Buffer> {

@@ -3,6 +3,7 @@ import { utils } from 'ssh2';
 import { CancelledError } from '../../errors';
 import { getParentPath } from '../../files/paths';
 import type { WriteOptions, WriteStream } from '../../files/FileSystem';
+import { sharedBufferQuota } from './BufferQuota';
 import type { ChannelPool } from './ChannelPool';
 import { explainCreateFailure, explainWriteFailure, refuseExistingPath } from './explainFailure';
 import type { InFlightBudget, Reservation } from './InFlightBudget';
@@ -108,6 +109,7 @@ class SftpWriteStream implements WriteStream {
   async close(): Promise<void> {
     this.isClosed = true;
     await Promise.all(this.pendingWrites);
+    sharedBufferQuota.releaseShare(this);
     if (this.isDurable && !this.failure) await this.syncFile();
     await this.file.close().catch((error: unknown) => (this.failure ??= error));
     await this.throwIfFailed();
@@ -131,7 +133,9 @@ class SftpWriteStream implements WriteStream {
   private async waitForWindow(): Promise<void> {
     // The set iterates from the oldest write, which is the one that holds back `confirmedOffset`.
     for (const pendingWrite of this.pendingWrites) {
-      if (this.writeOffset - this.confirmedOffset < this.file.maxBytesInFlight) return;
+      if (this.failure) return;
+      const byteCount = this.writeOffset - this.confirmedOffset;
+      if (byteCount < this.file.maxBytesInFlight && sharedBufferQuota.requestRoom(this, byteCount)) return;
       await pendingWrite;
     }
   }
@@ -139,6 +143,7 @@ class SftpWriteStream implements WriteStream {
   private startWrite(content: Buffer, reservation: Reservation): void {
     const offset = this.writeOffset;
     this.writeOffset += content.length;
+    sharedBufferQuota.usedBytes += content.length;
     const pendingWrite = this.file
       .transfer(content.length, (sftp, handleId, callback) =>
         sftp.write(handleId, content, 0, content.length, offset, callback),
@@ -146,6 +151,7 @@ class SftpWriteStream implements WriteStream {
       .then(() => this.confirmRange(offset, offset + reservation.byteCount))
       .catch((error: unknown) => (this.failure ??= error))
       .then(() => {
+        sharedBufferQuota.usedBytes -= reservation.byteCount;
         this.budget.release(reservation, !this.failure);
         this.pendingWrites.delete(pendingWrite);
       });

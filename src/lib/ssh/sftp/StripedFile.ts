@@ -4,7 +4,7 @@ import type { RequestCallback } from '../SshConnection';
 import type { ChannelPool, StripeSlot } from './ChannelPool';
 import type { SftpChannel } from './SftpChannel';
 
-/** A little more than the 2 MiB window of a channel. */
+/** A little more than the 2 MiB window that OpenSSH gives a channel. */
 const MAX_BYTES_PER_HANDLE = 2.5 * 1024 * 1024;
 
 export interface FileHandle {
@@ -31,8 +31,8 @@ export function closeHandle({ channel, id }: FileHandle): Promise<void> {
 }
 
 /**
- * An open remote file. SSH flow control caps each channel at its window per round trip, so a large
- * file is also opened on stripe channels, and each request goes to the least loaded channel.
+ * An open remote file. The server's window caps what one channel uploads per round trip, so a large
+ * upload also opens the file on stripe channels, and each request goes to the least loaded channel.
  */
 export class StripedFile {
   readonly mainHandle: FileHandle;
@@ -46,7 +46,7 @@ export class StripedFile {
     mainHandle.channel.retain();
   }
 
-  /** The most bytes that are worth having in flight. More would only queue in front of other requests. */
+  /** The most written bytes that are worth having in flight. More would only delay other requests. */
   get maxBytesInFlight(): number {
     return (1 + this.stripeHandles.length) * MAX_BYTES_PER_HANDLE;
   }
