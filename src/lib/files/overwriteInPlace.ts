@@ -1,3 +1,4 @@
+import { createWeightedLimit } from '../concurrency/createWeightedLimit';
 import { ConnError, toConnError } from '../errors';
 import { createMemoryContent, writeContent, type Content } from './content';
 import { isEntryError } from './entryLookup';
@@ -6,6 +7,8 @@ import type { FileEntry, FileSystem } from './FileSystem';
 import { readFile } from './readFile';
 
 const MAX_ROLLBACK_BYTES = 8 * 1024 * 1024;
+/** Limits the old content that all in-place writes hold in memory together. */
+const limitRollbackBytes = createWeightedLimit(MAX_ROLLBACK_BYTES);
 
 /** An in-place write failed, and the old content could not be restored. */
 export class IncompleteFileError extends ConnError {
@@ -42,11 +45,23 @@ async function tryRestore(fileSystem: FileSystem, path: string, content: Content
  * Rewrites `target` through its own inode, for a file that a rename cannot replace. It cannot be
  * cancelled. `recoveryPath` is a complete copy of `content`, which an IncompleteFileError names.
  */
-export async function overwriteInPlace(
+export function overwriteInPlace(
   fileSystem: FileSystem,
   target: FileEntry,
   content: Content,
   recoveryPath?: string,
+): Promise<number> {
+  const rollbackBytes = target.size > MAX_ROLLBACK_BYTES ? 0 : target.size;
+  return limitRollbackBytes(rollbackBytes, () =>
+    overwriteWithRollback(fileSystem, target, content, recoveryPath),
+  );
+}
+
+async function overwriteWithRollback(
+  fileSystem: FileSystem,
+  target: FileEntry,
+  content: Content,
+  recoveryPath: string | undefined,
 ): Promise<number> {
   const [freeBytes, oldContent] = await Promise.all([
     fileSystem.getFreeBytes(target.path),
