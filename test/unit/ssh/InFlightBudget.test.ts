@@ -69,6 +69,13 @@ it('reaches the rate of a fast link within six round trips', async () => {
   expect((await runFor(1200, FAST_LINK)).utilization).toBeGreaterThan(0.95);
 });
 
+it('queues about 4 MiB at most on a fast link with a short round trip', async () => {
+  const link = { megabitsPerSecond: 4000, roundTripMs: 2 };
+  const { utilization, maxDelayMs } = await (await startSimulation(link))(1000, link);
+  expect(utilization).toBeGreaterThan(0.95);
+  expect(maxDelayMs * link.megabitsPerSecond * 125).toBeLessThan(5 * 1024 * 1024);
+});
+
 it('shrinks the queue when the link slows down', async () => {
   const runFor = await startSimulation({ ...SLOW_LINK, megabitsPerSecond: 100 });
   await runFor(2000, { ...SLOW_LINK, megabitsPerSecond: 100 });

@@ -11,6 +11,11 @@ const MIN_REQUESTS_IN_FLIGHT = 8;
 /** The queueing delay to aim for is the base latency, within these bounds. */
 const MIN_TARGET_DELAY_MS = 50;
 const MAX_TARGET_DELAY_MS = 100;
+/**
+ * Bounds the queue where a round trip holds less than this. OpenSSH's sftp-server copies its whole reply
+ * queue each time that it grows, so a long queue stalls it.
+ */
+const MAX_QUEUED_BYTES = 4 * MIB;
 /** While requests queue for less than this share of the target delay, the link has room to spare. */
 const EMPTY_QUEUE_FRACTION = 0.25;
 /** The growth per round trip on a link with room to spare. */
@@ -107,10 +112,12 @@ export class InFlightBudget {
     const targetDelayMs = clamp(baseMs, MIN_TARGET_DELAY_MS, MAX_TARGET_DELAY_MS);
     const delayMs = latencyMs - baseMs;
 
+    const roundTripBytes = bytesPerMs * baseMs;
     let limit = bytesPerMs * (baseMs + targetDelayMs);
     if (delayMs < targetDelayMs * EMPTY_QUEUE_FRACTION) {
-      limit = Math.max(limit, bytesPerMs * baseMs * RAMP_UP_FACTOR);
+      limit = Math.max(limit, roundTripBytes * RAMP_UP_FACTOR);
     }
+    limit = Math.min(limit, roundTripBytes + Math.max(roundTripBytes, MAX_QUEUED_BYTES));
     if (delayMs <= targetDelayMs) {
       // A low rate without a long queue only shows that there was little to send.
       this.limit = clamp(limit, this.limit, MAX_LIMIT);
