@@ -100,16 +100,3 @@ export async function walkTree(
   throwIfAborted(signal);
   return nodes;
 }
-
-/**
- * Counts the entries below `path` that `removeTree` would delete: 0 for a file or a symlink.
- * The content of a directory that cannot be listed is not counted.
- */
-export async function countTreeItems(
-  fileSystem: FileSystem,
-  path: string,
-  options: Omit<WalkOptions, 'isFollowingLinks'> = {},
-): Promise<number> {
-  const nodes = await walkTree(fileSystem, [await fileSystem.stat(path)], options);
-  return nodes.length - 1;
-}

@@ -64,8 +64,7 @@ export type ServerIdentity = z.infer<typeof serverIdentitySchema>;
 
 export const MAX_NOTE_COUNT = 200;
 
-export const CONFLICT_RESOLUTIONS = ['overwrite', 'skip', 'rename'] as const;
-export type ConflictResolution = (typeof CONFLICT_RESOLUTIONS)[number];
+export type ConflictResolution = 'overwrite' | 'skip' | 'rename';
 
 export interface TransferSettings {
   maxConcurrent: number;

@@ -1,7 +1,7 @@
 import { mkdir, open, readFile, stat, symlink, truncate, utimes, writeFile } from 'node:fs/promises';
 
 import { removeTree } from '../../../src/lib/files/removeTree';
-import { countTreeItems } from '../../../src/lib/files/walkTree';
+import { walkTree } from '../../../src/lib/files/walkTree';
 import { hashTree } from '../../support/servers/hashTree';
 import { findProgram, runProgram } from '../../support/servers/programs';
 import { startOpenSshServer } from '../../support/servers/startOpenSshServer';
@@ -151,7 +151,7 @@ describe.each(['remote', 'local'] as const)('deleting %s links', (sideName) => {
     await symlink('shared', side.getDiskPath('link'));
     await symlink('../shared', side.getDiskPath('site/link'));
     await symlink('loop', side.getDiskPath('site/loop'));
-    expect(await countTreeItems(fileSystem, `${side.path}/site`)).toBe(4);
+    expect(await walkTree(fileSystem, [await fileSystem.stat(`${side.path}/site`)])).toHaveLength(5);
 
     await removeTree(fileSystem, `${side.path}/link`);
     await removeTree(fileSystem, `${side.path}/site`);

@@ -1,6 +1,6 @@
 import { MemoryFileSystem } from '../../../dev/fakes/MemoryFileSystem';
 import { CancelledError, ConnError } from '../../../src/lib/errors';
-import { countTreeItems, walkTree } from '../../../src/lib/files/walkTree';
+import { walkTree } from '../../../src/lib/files/walkTree';
 import { flushPromises } from '../../support/transfers/testData';
 
 function createFileSystem() {
@@ -19,6 +19,10 @@ async function listFollowingLinks(fileSystem: MemoryFileSystem, rootPath = '/sit
   return nodes.map((node) => `${getPath(node)} ${node.entry.kind}`);
 }
 
+async function walkPath(fileSystem: MemoryFileSystem, path: string, options = {}) {
+  return walkTree(fileSystem, [await fileSystem.stat(path)], options);
+}
+
 describe('walkTree', () => {
   it('lists sibling directories at the same time', async () => {
     const fileSystem = createFileSystem();
@@ -28,7 +32,7 @@ describe('walkTree', () => {
       return path.startsWith('/site/') ? new Promise(() => {}) : undefined;
     };
 
-    void countTreeItems(fileSystem, '/site');
+    void walkPath(fileSystem, '/site');
     await flushPromises();
 
     expect(listedPaths).toEqual(['/site', '/site/a', '/site/b']);
@@ -71,7 +75,7 @@ describe('walkTree', () => {
   it('stops when the signal aborts', async () => {
     const controller = new AbortController();
     const options = { signal: controller.signal, onProgress: () => controller.abort() };
-    await expect(countTreeItems(createFileSystem(), '/site', options)).rejects.toThrow(CancelledError);
+    await expect(walkPath(createFileSystem(), '/site', options)).rejects.toThrow(CancelledError);
   });
 
   it('rejects if the connection fails', async () => {
@@ -79,16 +83,14 @@ describe('walkTree', () => {
     fileSystem.tree.onOperation = (_operation, path) => {
       if (path === '/site/b') throw new ConnError('NETWORK_LOST', 'Connection lost', '');
     };
-    await expect(countTreeItems(fileSystem, '/site')).rejects.toThrow('Connection lost');
+    await expect(walkPath(fileSystem, '/site')).rejects.toThrow('Connection lost');
   });
-});
 
-describe('countTreeItems', () => {
-  it('counts a link as one item, and nothing behind it', async () => {
+  it('returns a link as one node by default, and nothing behind it', async () => {
     const fileSystem = createFileSystem();
     fileSystem.tree.addSymlink('/site/link', '../shared');
 
-    expect(await countTreeItems(fileSystem, '/site')).toBe(5);
-    expect(await countTreeItems(fileSystem, '/site/link')).toBe(0);
+    expect(await walkPath(fileSystem, '/site')).toHaveLength(6);
+    expect(await walkPath(fileSystem, '/site/link')).toHaveLength(1);
   });
 });
