@@ -6,3 +6,8 @@ const SHORT_WINDOW_HEIGHT = 600;
 export function useIsShortWindow(): boolean {
   return useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
 }
+
+export function useIsLandscapePhone(): boolean {
+  const { width, height } = useWindowDimensions();
+  return useIsShortWindow() && width > height;
+}

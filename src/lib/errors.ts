@@ -39,11 +39,6 @@ export function throwIfAborted(signal: AbortSignal | undefined): void {
   if (signal?.aborted) throw new CancelledError();
 }
 
-/** Returns whether `error` is "Authentication failed for USER (`method`)". */
-export function isRefusedCredential(error: unknown, method: 'password' | 'publickey'): boolean {
-  return error instanceof ConnError && error.code === 'AUTH_FAILED' && error.message.endsWith(`(${method})`);
-}
-
 export function getErrorMessage(error: unknown): string {
   return error instanceof Error ? error.message : String(error);
 }

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useEffect } from 'react';
-import { AccessibilityInfo, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { AccessibilityInfo, ScrollView, StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/constants/theme';
 import { useAppStore, useStores } from '@/hooks/useApp';
 import { useBottomInset } from '@/hooks/useBottomInset';
-import { useIsShortWindow } from '@/hooks/useIsShortWindow';
+import { useIsLandscapePhone } from '@/hooks/useIsShortWindow';
 import { formatEndpoint } from '@/lib/ssh/SshTransport';
 import { escapeControlCharacters } from '@/lib/text/escapeControlCharacters';
 import { isConnecting, type Session } from '@/stores/sessions/sessionStore';
@@ -41,8 +41,7 @@ export function SessionStatusView({ session, onCancel }: SessionStatusViewProps)
   const { sessions, terminals } = useStores();
   const isOnline = useAppStore('network', (state) => state.isOnline);
   const paddingBottom = Math.max(useBottomInset(), spacing.gutter);
-  const { width, height } = useWindowDimensions();
-  const isLandscapePhone = useIsShortWindow() && width > height;
+  const isLandscapePhone = useIsLandscapePhone();
   const hero = describeSession(session);
 
   useEffect(() => {

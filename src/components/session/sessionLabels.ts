@@ -1,7 +1,8 @@
 import type { IconName } from '@/constants/icons';
 import type { ColorName } from '@/constants/theme';
-import { type ConnError, type ConnErrorCode, isRefusedCredential } from '@/lib/errors';
+import type { ConnError, ConnErrorCode } from '@/lib/errors';
 import { ProfileError } from '@/lib/profiles/ProfileError';
+import { isRefusedCredential } from '@/lib/ssh/connectionErrors';
 import type { ConnectionState } from '@/stores/sessions/sessionStore';
 
 export const CONNECTION_STATE_LABELS: Record<ConnectionState, { label: string; color: ColorName }> = {

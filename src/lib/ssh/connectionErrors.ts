@@ -42,6 +42,11 @@ export function createAuthError(endpoint: SshEndpoint, method: string, reason: s
   return createConnError('AUTH_FAILED', message, endpoint, reason);
 }
 
+/** Returns whether `error` is what `createAuthError` returns for `method`. */
+export function isRefusedCredential(error: unknown, method: 'password' | 'publickey'): boolean {
+  return error instanceof ConnError && error.code === 'AUTH_FAILED' && error.message.endsWith(`(${method})`);
+}
+
 /** Maps the rejection of a SocketFactory. */
 export function toSocketError(error: Ssh2Error, endpoint: SshEndpoint, reason = error.message): ConnError {
   const address = formatAddress(endpoint);

@@ -1,6 +1,6 @@
 import { CancelledError, ConnError, toConnError } from '../errors';
 import { createConnError } from './connectionErrors';
-import { logIn } from './logIn';
+import { logInToHop } from './logInToHop';
 import { openHopSocket } from './openHopSocket';
 import { openShell } from './openShell';
 import { ChannelPool } from './sftp/ChannelPool';
@@ -48,7 +48,7 @@ export function createSsh2Transport(
           jumpHop.addCloseListener((error) => hop.close(error));
           await connectHop(jumpHop, jumpProfile.jumpHost);
         }
-        return logIn(hop, () => openHopSocket(hop, jumpHop, createSocket), onHostKey, options);
+        return logInToHop(hop, () => openHopSocket(hop, jumpHop, createSocket), onHostKey, options);
       }
 
       const cancel = (): void => lastHop.close(new CancelledError());

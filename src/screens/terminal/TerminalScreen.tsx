@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -8,7 +8,7 @@ import { colors } from '@/constants/theme';
 import { TERMINAL_PAGE_HTML } from '@/generated/terminalPage';
 import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { useAppStore, useServices } from '@/hooks/useApp';
-import { useIsShortWindow } from '@/hooks/useIsShortWindow';
+import { useIsLandscapePhone } from '@/hooks/useIsShortWindow';
 import type { Terminal } from '@/stores/terminalStore';
 
 import { ComposeSheet } from './ComposeSheet';
@@ -36,10 +36,9 @@ export function TerminalScreen({ terminal, isVisible }: TerminalScreenProps): Re
     isVisible && isRunning && openTool !== 'compose',
   );
   const { bottom: bottomInset } = useSafeAreaInsets();
-  const { width, height } = useWindowDimensions();
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   // On a phone in landscape, the keyboard leaves no room for the header.
-  const isHeaderHidden = useIsShortWindow() && width > height && isKeyboardVisible && isVisible;
+  const isHeaderHidden = useIsLandscapePhone() && isKeyboardVisible && isVisible;
   const closeTool = (): void => setOpenTool(null);
 
   function goBack(): void {

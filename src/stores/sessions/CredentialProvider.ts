@@ -1,6 +1,7 @@
-import { CancelledError, ConnError, isRefusedCredential } from '@/lib/errors';
+import { CancelledError } from '@/lib/errors';
 import { KeyError } from '@/lib/keys/KeyOperations';
 import { ProfileError } from '@/lib/profiles/ProfileError';
+import { createAuthError, isRefusedCredential } from '@/lib/ssh/connectionErrors';
 import { type Credential, type CredentialRequest, formatAddress } from '@/lib/ssh/SshTransport';
 import type { ProfileDraft, SshKey } from '@/lib/storage/records';
 import { formatAccount, readSavedPassword } from '@/lib/storage/savedPasswords';
@@ -81,8 +82,7 @@ export class CredentialProvider {
     const canRemember = profile !== undefined && formatAccount(profile) === formatAccount(hop);
     const keys = acceptedMethods.includes('publickey') ? this.context.keys.getState().keys : [];
     if (!isPasswordAccepted && keys.length === 0) {
-      const detail = `${formatAddress(hop)} · Server accepts: ${acceptedMethods.join(', ')}`;
-      throw new ConnError('AUTH_FAILED', `Authentication failed for ${hop.username} (publickey)`, detail);
+      throw createAuthError(hop, 'publickey', `Server accepts: ${acceptedMethods.join(', ')}`);
     }
 
     const { ask } = this.context.prompts.getState();

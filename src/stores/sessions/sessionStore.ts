@@ -1,11 +1,11 @@
 import { v4 as createUuid } from 'uuid';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { CancelledError, ConnError, toConnError } from '@/lib/errors';
+import { CancelledError, type ConnError, toConnError } from '@/lib/errors';
+import { createConnError } from '@/lib/ssh/connectionErrors';
 import { linkKey } from '@/lib/profiles/linkKey';
 import {
   type ConnectStep,
-  formatAddress,
   formatEndpoint,
   type ServerInfo,
   type SshEndpoint,
@@ -85,10 +85,10 @@ export function isConnecting({ state }: Session): boolean {
 }
 
 function createOfflineError(endpoint: SshEndpoint): ConnError {
-  return new ConnError('NETWORK_LOST', 'No network', `${formatAddress(endpoint)} · This device is offline`);
+  return createConnError('NETWORK_LOST', 'No network', endpoint, 'This device is offline');
 }
 
-function isSameServer(first: ProfileDraft, second: ProfileDraft): boolean {
+function hasSameRoute(first: ProfileDraft, second: ProfileDraft): boolean {
   return formatEndpoint(first) === formatEndpoint(second) && first.jumpProfileId === second.jumpProfileId;
 }
 
@@ -198,7 +198,7 @@ export function createSessionStore(context: SessionContext): SessionStore {
   function followProfile(session: Session): void {
     const profile = context.profiles.getState().getProfile(session.id);
     if (profile === session.profile) return;
-    if (profile && isSameServer(profile, session.profile)) {
+    if (profile && hasSameRoute(profile, session.profile)) {
       patchSession(session.id, { profile, isSaved: true });
     } else if (profile) {
       const reset = { state: 'disconnected', error: undefined, serverInfo: undefined } as const;

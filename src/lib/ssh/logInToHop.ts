@@ -9,7 +9,7 @@ import type { SshConnection } from './SshConnection';
 import type { ConnectOptions, HostKey, HostKeyCallback } from './SshTransport';
 
 /** Connects one hop, verifies its host key and authenticates. Resolves with the accepted host key. */
-export async function logIn(
+export async function logInToHop(
   connection: SshConnection,
   openSocket: () => Promise<Duplex>,
   onHostKey: HostKeyCallback,
